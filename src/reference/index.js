@@ -1,0 +1,4 @@
+export { DATA_CREDITS } from './dataCredits'
+export { getUsRegistration } from './getUsRegistration'
+export { openReference } from './openReference'
+export { selectRouteLeg } from './selectRouteLeg'

@@ -1,0 +1,79 @@
+import { getBearingDeg, getDistanceNm, wrapDegrees } from '../tools/geo'
+
+// Airways, weather and closed airspace lengthen a flight beyond the great circle.
+const MAX_DETOUR_NM = 60
+const MAX_DETOUR_FRACTION = 0.2
+
+// Within this distance of an airport, departure and approach procedures lead in any direction.
+const TERMINAL_AREA_NM = 50
+const MAX_TRACK_ERROR_DEG = 80
+
+// An airliner below this altitude is within `LOW_ALTITUDE_RANGE_NM` of one end of its leg.
+const LOW_ALTITUDE_FT = 10000
+const LOW_ALTITUDE_RANGE_NM = 120
+const GROUND_RANGE_NM = 5
+
+const CLIMB_RATE_FPM = 500
+
+// A leg is ambiguous when another plausible leg is within this cost of it.
+const MIN_COST_MARGIN = 0.1
+
+function getMaxAirportDistanceNm({ isOnGround, altFt }) {
+  if (isOnGround) return GROUND_RANGE_NM
+  return (altFt ?? Infinity) < LOW_ALTITUDE_FT ? LOW_ALTITUDE_RANGE_NM : Infinity
+}
+
+/** 0 when the aircraft's track points at `destination`, up to 180. Null without a track. */
+function getTrackErrorDeg(aircraft, destination) {
+  if (aircraft.isOnGround || (aircraft.trackDeg ?? null) === null) return null
+  return Math.abs(wrapDegrees(aircraft.trackDeg - getBearingDeg(aircraft, destination)))
+}
+
+/** How badly `aircraft` fits the leg: 0 is a perfect fit and Infinity is implausible. */
+function getLegCost({ origin, destination }, aircraft) {
+  const flownNm = getDistanceNm(origin, aircraft)
+  const remainingNm = getDistanceNm(aircraft, destination)
+  const legNm = getDistanceNm(origin, destination)
+  const detour = (flownNm + remainingNm - legNm) / (MAX_DETOUR_NM + MAX_DETOUR_FRACTION * legNm)
+  const airportDistanceNm = Math.min(flownNm, remainingNm)
+  if (detour > 1 || airportDistanceNm > getMaxAirportDistanceNm(aircraft)) return Infinity
+
+  const trackErrorDeg = getTrackErrorDeg(aircraft, destination)
+  const isOffTrack = trackErrorDeg > MAX_TRACK_ERROR_DEG
+  if (airportDistanceNm > TERMINAL_AREA_NM) {
+    return isOffTrack ? Infinity : detour + trackErrorDeg / 180
+  }
+
+  // Near an airport the vertical rate separates departures from arrivals.
+  const expectedRateSign = flownNm < remainingNm ? 1 : -1
+  const expectedDirectionFpm = expectedRateSign * (aircraft.vertRateFpm ?? 0)
+  if (expectedDirectionFpm >= CLIMB_RATE_FPM) return detour
+  const isShortLeg = legNm < 2 * TERMINAL_AREA_NM
+  if (expectedDirectionFpm <= -CLIMB_RATE_FPM && !isShortLeg) return Infinity
+  return detour + 0.5 + trackErrorDeg / 180
+}
+
+/**
+ * The leg of `stops` that `aircraft` is flying. Routes are user-submitted and callsigns are reused,
+ * so the result is null when no leg is plausible, or when two legs fit equally well.
+ */
+export function selectRouteLeg(stops, aircraft) {
+  if (!stops || (aircraft.lat ?? null) === null) return null
+
+  const [best, ...others] = stops
+    .slice(1)
+    .map((destination, index) => ({ origin: stops[index], destination }))
+    .filter((leg) => leg.origin.code !== leg.destination.code)
+    .map((leg) => ({ leg, cost: getLegCost(leg, aircraft) }))
+    .filter(({ cost }) => cost < Infinity)
+    .sort((a, b) => a.cost - b.cost)
+  if (!best) return null
+
+  const isAmbiguous = others.some(
+    ({ leg, cost }) =>
+      cost - best.cost < MIN_COST_MARGIN &&
+      (leg.origin.code !== best.leg.origin.code ||
+        leg.destination.code !== best.leg.destination.code)
+  )
+  return isAmbiguous ? null : best.leg
+}
