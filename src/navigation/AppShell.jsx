@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { useEffect } from 'react'
+import { useSelector } from 'react-redux'
+
+import { usePlatform } from '../session'
+import { selectSettings } from '../store/settings'
+import { selectIsFullScreen } from '../store/traffic'
+import { navigationTheme } from '../styles/themes'
+import { BannerFrame } from './components/BannerFrame'
+import { LogbookProblemDialog } from './components/LogbookProblemDialog'
+import { ToastHost } from './components/ToastHost'
+import { RootStack } from './RootStack'
+
+/** The only caller of `setKeepAwake`, because the native module does not count references. */
+function useDisplayMode() {
+  const { display } = usePlatform()
+  const isFullScreen = useSelector(selectIsFullScreen)
+  const keepsScreenAwake = useSelector((state) => selectSettings(state).keepsScreenAwake)
+
+  useEffect(() => {
+    display.setKeepAwake(isFullScreen || keepsScreenAwake)
+  }, [display, isFullScreen, keepsScreenAwake])
+
+  useEffect(() => {
+    display.setSystemBarsHidden(isFullScreen)
+  }, [display, isFullScreen])
+}
+
+/** The navigator and everything that shows over or above every screen. */
+export function AppShell() {
+  useDisplayMode()
+  return (
+    <>
+      <BannerFrame>
+        <NavigationContainer theme={navigationTheme}>
+          <RootStack />
+        </NavigationContainer>
+      </BannerFrame>
+      <LogbookProblemDialog />
+      <ToastHost />
+    </>
+  )
+}

@@ -1,0 +1,107 @@
+import pLimit from 'p-limit'
+import { shallowEqual } from 'react-redux'
+
+import { archiveLogbook, deleteDemoLogbook } from '../logbook'
+import { openReference } from '../reference'
+import { selectHome, selectIsDemo } from '../store/settings'
+import { clearTraffic } from '../store/traffic'
+import { observeDevice } from './observeDevice'
+import { openServices } from './openServices'
+
+const CLOSED_SERVICES = { reference: null, pipeline: null, logbook: null, logbookProblem: null }
+
+/** The services are opened again when one of these values changes. Demo traffic is built around Home. */
+function selectMode(state) {
+  const isDemo = selectIsDemo(state)
+  return { isDemo, demoHome: isDemo ? selectHome(state) : null }
+}
+
+async function loadReference(database) {
+  // Without the bundled file the app still tracks and logs, with fewer registrations and types.
+  const connection = await database.openReference().catch(() => null)
+  return { reference: await openReference(connection), connection }
+}
+
+/** Owns the pipeline and the logbook of the current mode, and keeps them in step with the store. */
+export function createSession({ platform, store, persistor, i18n }) {
+  const { clock, database } = platform
+  const runExclusively = pLimit(1)
+  const listeners = new Set()
+  let services = CLOSED_SERVICES
+  let mode = null
+  let referencePromise = null
+  let unsubscribers = []
+
+  function publishServices(nextServices) {
+    services = nextServices
+    listeners.forEach((listener) => listener())
+  }
+
+  async function closeCurrentServices() {
+    const closingServices = services
+    publishServices(CLOSED_SERVICES)
+    await closingServices.close?.()
+    store.dispatch(clearTraffic())
+  }
+
+  async function openCurrentServices() {
+    const openedMode = mode
+    const { reference } = await referencePromise
+    const isCurrent = () => shallowEqual(openedMode, selectMode(store.getState()))
+    publishServices(
+      await openServices({ platform, store, persistor, i18n, reference, isCurrent, ...openedMode })
+    )
+  }
+
+  /** Resolves to the result of `operation`, which runs while no logbook file is open. */
+  function runWhileClosed(operation) {
+    return runExclusively(async () => {
+      await closeCurrentServices()
+      try {
+        return await operation?.()
+      } finally {
+        await openCurrentServices()
+      }
+    })
+  }
+
+  function followMode() {
+    const nextMode = selectMode(store.getState())
+    if (shallowEqual(mode, nextMode)) return
+    mode = nextMode
+    runWhileClosed()
+  }
+
+  return {
+    runWhileClosed,
+    getServices: () => services,
+
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+
+    start() {
+      mode = null
+      referencePromise = loadReference(database)
+      unsubscribers = [observeDevice({ platform, store, persistor }), store.subscribe(followMode)]
+      followMode()
+    },
+
+    stop() {
+      const closingReferencePromise = referencePromise
+      unsubscribers.forEach((unsubscribe) => unsubscribe())
+      return runExclusively(async () => {
+        await closeCurrentServices()
+        await (await closingReferencePromise).connection?.close()
+      })
+    },
+
+    /** Renames a logbook that cannot be opened and starts a new one. Resolves to its new file name. */
+    archiveLogbook: () =>
+      runWhileClosed(() => archiveLogbook({ database, clock, demo: mode.isDemo })),
+
+    /** Call after turning demo mode off. */
+    deleteDemoRecords: () => runExclusively(() => deleteDemoLogbook(database))
+  }
+}

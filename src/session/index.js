@@ -1,0 +1,2 @@
+export { PlatformContext, usePlatform } from './PlatformContext'
+export { SessionContext, useServices, useSession } from './SessionContext'

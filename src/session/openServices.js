@@ -1,0 +1,78 @@
+import { createDemo } from '../demo'
+import { openLogbook } from '../logbook'
+import { createPipeline } from '../pipeline'
+import { selectAlertRules, selectMutedHexes } from '../store/alerts'
+import { selectActiveReceivers } from '../store/receivers'
+import { selectHome, selectSettings } from '../store/settings'
+import { selectIsAppActive, updateStatus } from '../store/status'
+import { publishAircraft, publishReceiverStatuses } from '../store/traffic'
+import { deliverAlerts } from './deliverAlerts'
+import { observeStore } from './observeStore'
+import { scheduleRetention } from './scheduleRetention'
+
+function selectPipelineConfiguration(state) {
+  return {
+    receivers: selectActiveReceivers(state),
+    home: selectHome(state),
+    settings: selectSettings(state),
+    alertRules: selectAlertRules(state),
+    mutedHexes: selectMutedHexes(state)
+  }
+}
+
+/**
+ * Opens the logbook and runs the pipeline for real or demo traffic until `close`. From the moment
+ * that `isCurrent()` is false, nothing passes between them and the store, so the modes never mix.
+ */
+export async function openServices({
+  platform,
+  store,
+  i18n,
+  isDemo,
+  demoHome,
+  isCurrent,
+  ...bundled
+}) {
+  const { clock, database } = platform
+  const { kind, logbook = null } = await openLogbook({ database, clock, demo: isDemo })
+  const demo = isDemo
+    ? await createDemo({ reference: bundled.reference, home: demoHome, clock })
+    : null
+  const { fetch, reference } = demo ?? { fetch: platform.fetch, reference: bundled.reference }
+
+  const ifCurrent = (callback) => (value) => isCurrent() && callback(value)
+
+  const pipeline = createPipeline({
+    clock,
+    fetch,
+    reference,
+    logbook,
+    onTraffic: ifCurrent((aircraftList) => store.dispatch(publishAircraft(aircraftList))),
+    onReceiverStatuses: ifCurrent((statuses) => store.dispatch(publishReceiverStatuses(statuses))),
+    onAlerts: ifCurrent((alerts) => deliverAlerts({ alerts, platform, store, i18n, reference })),
+    onLoggingChange: ({ cause }) => store.dispatch(updateStatus({ loggingPauseCause: cause }))
+  })
+
+  const followAppState = (isAppActive) => (isAppActive ? pipeline.start() : pipeline.stop())
+  const unsubscribers = [
+    observeStore(store, selectPipelineConfiguration, ifCurrent(pipeline.configure)),
+    observeStore(store, selectIsAppActive, ifCurrent(followAppState))
+  ]
+  const retention = logbook && scheduleRetention({ clock, logbook, store })
+  const history =
+    logbook && demo?.writeHistory({ logbook, settings: selectSettings(store.getState()) })
+
+  return {
+    reference,
+    pipeline,
+    logbook,
+    logbookProblem: logbook ? null : kind,
+
+    async close() {
+      unsubscribers.forEach((unsubscribe) => unsubscribe())
+      await Promise.all([pipeline.stop(), history?.cancel(), retention?.cancel()])
+      await logbook?.close()
+      store.dispatch(updateStatus({ loggingPauseCause: null }))
+    }
+  }
+}

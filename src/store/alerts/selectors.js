@@ -1,0 +1,2 @@
+export const selectAlertRules = (state) => state.alerts.rules
+export const selectMutedHexes = (state) => state.alerts.mutedHexes

@@ -1,0 +1,7 @@
+import { DEMO_RECEIVERS } from '../../demo'
+
+export const selectStoredReceivers = (state) => state.receivers.list
+
+/** The receivers that supply traffic now: in demo mode, the demo receivers. */
+export const selectActiveReceivers = (state) =>
+  state.settings.demo ? DEMO_RECEIVERS : state.receivers.list

@@ -1,0 +1,29 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const DEFAULT_SETTINGS = {
+  home: null,
+  units: 'imperial',
+  lowPassFt: 2000,
+  lowPassNm: 5,
+  closeNm: 2,
+  retentionDays: null,
+  demo: false,
+  disclaimerAccepted: false,
+  keepsScreenAwake: false,
+  usesSplitLayout: false,
+  showsCoverageOutline: false,
+  trafficSort: { column: 'distance', isDescending: false }
+}
+
+const slice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    updateSettings(state, { payload: changes }) {
+      Object.assign(state, changes)
+    }
+  }
+})
+
+export const { updateSettings } = slice.actions
+export const settingsReducer = slice.reducer

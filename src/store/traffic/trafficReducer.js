@@ -1,0 +1,36 @@
+import { createAction } from '@reduxjs/toolkit'
+
+export const publishAircraft = createAction('traffic/publishAircraft')
+export const publishReceiverStatuses = createAction('traffic/publishReceiverStatuses')
+export const clearTraffic = createAction('traffic/clearTraffic')
+export const setReceiverFilter = createAction('traffic/setReceiverFilter')
+export const setSelectedHex = createAction('traffic/setSelectedHex')
+export const setFullScreen = createAction('traffic/setFullScreen')
+
+const INITIAL_STATE = {
+  aircraft: [],
+  receiverStatuses: {},
+  receiverFilterId: null,
+  selectedHex: null,
+  isFullScreen: false
+}
+
+/** A plain reducer, because immer would walk and freeze every aircraft of every snapshot. */
+export function trafficReducer(state = INITIAL_STATE, { type, payload }) {
+  switch (type) {
+    case publishAircraft.type:
+      return { ...state, aircraft: payload }
+    case publishReceiverStatuses.type:
+      return { ...state, receiverStatuses: payload }
+    case setReceiverFilter.type:
+      return { ...state, receiverFilterId: payload }
+    case setSelectedHex.type:
+      return { ...state, selectedHex: payload }
+    case setFullScreen.type:
+      return { ...state, isFullScreen: payload }
+    case clearTraffic.type:
+      return INITIAL_STATE
+    default:
+      return state
+  }
+}

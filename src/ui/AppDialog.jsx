@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { Modal, Portal } from 'react-native-paper'
+import { useTranslation } from 'react-i18next'
+
+import { commonStyles } from '../styles/commonStyles'
+import { COLORS, SIZES } from '../styles/tokens'
+import { AppText } from './AppText'
+
+/**
+ * A dialog that is open while it is mounted, stays above the keyboard and scrolls.
+ * Without `onDismiss`, only its `actions` close it. Navigation hooks do not work in `children`.
+ */
+export function AppDialog({ title, message, actions, onDismiss, children }) {
+  const { t } = useTranslation()
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={Boolean(onDismiss)}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.closeDialog')}
+        style={[styles.area, { paddingBottom: keyboardHeight + SIZES.margin }]}
+        contentContainerStyle={styles.dialog}
+      >
+        <View role="dialog" aria-label={title} style={commonStyles.shrink}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            {message ? <AppText>{message}</AppText> : null}
+            {children}
+          </ScrollView>
+          <View style={[commonStyles.wrappingRow, styles.actions]}>{actions}</View>
+        </View>
+      </Modal>
+    </Portal>
+  )
+}
+
+const styles = StyleSheet.create({
+  area: { paddingHorizontal: 24, paddingTop: SIZES.margin, alignItems: 'center' },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '100%',
+    borderRadius: SIZES.sheetRadius,
+    backgroundColor: COLORS.raised
+  },
+  content: { padding: 24, paddingBottom: 8, gap: 12 },
+  actions: { justifyContent: 'flex-end', paddingHorizontal: SIZES.margin, paddingBottom: 12 }
+})

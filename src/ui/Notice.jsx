@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native'
+
+import { commonStyles } from '../styles/commonStyles'
+import { COLORS } from '../styles/tokens'
+import { AppText } from './AppText'
+import { Card } from './Card'
+import { IconTile } from './IconTile'
+
+const TONE_COLORS = { success: COLORS.success, warning: COLORS.warning, danger: COLORS.danger }
+
+/** A card that says what happened. `tone` is that of `Card`; `children` are its buttons. */
+export function Notice({ tone = 'raised', icon, title, message, style, children }) {
+  return (
+    <Card tone={tone} style={[styles.card, style]}>
+      <View accessible aria-live="polite" style={styles.body}>
+        <IconTile icon={icon} color={TONE_COLORS[tone] ?? COLORS.primary} />
+        <View style={styles.text}>
+          <AppText variant="value">{title}</AppText>
+          {message ? <AppText color={COLORS.textMuted}>{message}</AppText> : null}
+        </View>
+      </View>
+      {children ? <View style={[commonStyles.wrappingRow, styles.actions]}>{children}</View> : null}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12, gap: 4 },
+  body: { flexDirection: 'row', gap: 12 },
+  text: { flex: 1, justifyContent: 'center' },
+  actions: { justifyContent: 'flex-end' }
+})
