@@ -1,2 +1,6 @@
-export * from './selectors'
+export * from './actions/requestNotificationPermission'
+export * from './actions/saveAlertRule'
 export * from './alertsSlice'
+export * from './createAlertRule'
+export * from './selectors'
+export * from './useAirframeWatch'
