@@ -1,0 +1,2 @@
+export { createPipeline } from './createPipeline'
+export { createTrafficProcessor } from './createTrafficProcessor'

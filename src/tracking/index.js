@@ -1,0 +1,32 @@
+export { ALERT_RULE_KINDS, matchesAlertRule, OVERHEAD_LEAD_MS } from './alertRules'
+export { getTrails, STALE_TIMEOUT_MS, TRAIL_DURATION_MS } from './contacts'
+export { COVERAGE_SECTOR_COUNT, getCoverageSectorIndex } from './coverage'
+export { isTemporaryAddress, normalizeIdentifier } from './identity'
+export { listLiveAircraft } from './liveAircraft'
+export { omitFlight, takeBatches } from './pendingWrites'
+export { endPollingPeriod } from './pollingPeriods'
+export { findNextOverhead, OVERHEAD_DISTANCE_NM } from './prediction'
+export { listRecentPasses } from './recentPasses'
+export {
+  createSighting,
+  DEFAULT_SIGHTING_THRESHOLDS,
+  EMERGENCY_SQUAWKS,
+  findClosestApproach,
+  findHistorySightings,
+  getHeightFt,
+  isEmergencySquawk,
+  isLowPass,
+  SIGHTING_KINDS
+} from './sightings'
+export {
+  applyClockStep,
+  configureTracker,
+  createTracker,
+  discardFlight,
+  expireTraffic,
+  resumeTracker,
+  setReceiverOnline,
+  setReceiverStatuses
+} from './tracker'
+export { TRACK_POINT_INTERVAL_MS } from './trackPoints'
+export { listMissingLookups, updateTraffic } from './updateTraffic'
