@@ -37,6 +37,12 @@ export const MAP_COLORS = {
   urban: '#19222C',
   coast: '#2F4356',
   motorway: '#293440',
+  road: '#212B36',
+  river: '#0F1A27',
+  stateBorder: '#2C3845',
+  countryBorder: '#44566A',
+  runway: '#55697D',
+  airportLabel: '#5B7F9B',
   townLabel: '#566473',
   ring: '#7FA6C0'
 }

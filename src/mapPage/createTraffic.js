@@ -1,0 +1,124 @@
+import { getAircraftColor, getAltitudeColor } from '../styles/tokens'
+import { RADIANS_PER_DEGREE } from '../tools/geo'
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../tools/time'
+import { TRAIL_INTERVAL_MS } from './messages'
+import { getWorldUnitsPerNm, projectToWorld, wrapWorldOffset } from './viewport'
+
+const MAX_EXTRAPOLATION_MS = 10 * SECOND_MS
+const TRAIL_DURATION_MS = 5 * MINUTE_MS
+// A report that contradicts the drawn position by less than the limit is blended in.
+const CORRECTION_DURATION_MS = SECOND_MS
+const MAX_CORRECTION_NM = 1
+// A faster displacement is a decoding error, and restarts the trail.
+const MAX_TRAIL_SPEED_KT = 1500
+
+/**
+ * The aircraft on the page, their trails and their motion between reports. A `frameMs` parameter is
+ * the page's monotonic time; `getNowMs` converts it to the time of the traffic source.
+ */
+export function createTraffic() {
+  let aircraftByHex = new Map()
+  let aircraftByAltitude = []
+  let hasReceivedAircraft = false
+  let lastUpdate = { nowMs: 0, frameMs: 0, timeScale: 0 }
+
+  function getNowMs(frameMs) {
+    return lastUpdate.nowMs + (frameMs - lastUpdate.frameMs) * lastUpdate.timeScale
+  }
+
+  /** Applies the result of `decodeTraffic`. Without `isAnimated`, aircraft move only here. */
+  function update({ nowMs, timeScale, reports, trails }, frameMs, isAnimated) {
+    const previousByHex = trails ? new Map() : aircraftByHex
+    aircraftByAltitude = reports.map((report, index) => {
+      const previous = previousByHex.get(report.hex)
+      const aircraft = createAircraft(report, previous?.trail ?? [])
+      for (const point of trails?.[index] ?? []) extendTrail(aircraft.trail, point)
+      extendTrail(aircraft.trail, report)
+      while (nowMs - aircraft.trail[0]?.t > TRAIL_DURATION_MS) aircraft.trail.shift()
+      if (previous && isAnimated) setCorrection(aircraft, getMotion(previous, frameMs), nowMs)
+      return aircraft
+    })
+    aircraftByAltitude.sort((first, second) => first.drawOrder - second.drawOrder)
+    aircraftByHex = new Map()
+    for (const aircraft of aircraftByAltitude) aircraftByHex.set(aircraft.report.hex, aircraft)
+    lastUpdate = { nowMs, frameMs, timeScale: isAnimated ? timeScale : 0 }
+    hasReceivedAircraft ||= reports.length > 0
+  }
+
+  /** The world position to draw, and its `speed` in world units per millisecond of `frameMs`. */
+  function getMotion(aircraft, frameMs) {
+    const ageMs = getNowMs(frameMs) - aircraft.report.t
+    const elapsedMs = clampExtrapolation(ageMs)
+    const weight = Math.max(0, 1 - (frameMs - lastUpdate.frameMs) / CORRECTION_DURATION_MS)
+    const rate = ageMs < MAX_EXTRAPOLATION_MS ? lastUpdate.timeScale : 0
+    const correctionRate = weight > 0 ? 1 / CORRECTION_DURATION_MS : 0
+    const velocityX = aircraft.velocityX * rate - aircraft.correctionX * correctionRate
+    const velocityY = aircraft.velocityY * rate - aircraft.correctionY * correctionRate
+    return {
+      x: aircraft.x + aircraft.velocityX * elapsedMs + aircraft.correctionX * weight,
+      y: aircraft.y + aircraft.velocityY * elapsedMs + aircraft.correctionY * weight,
+      speed: Math.sqrt(velocityX * velocityX + velocityY * velocityY)
+    }
+  }
+
+  return {
+    update,
+    getNowMs,
+    getMotion,
+    hasReceivedAircraft: () => hasReceivedAircraft,
+    getAircraft: (hex) => aircraftByHex.get(hex) ?? null,
+    listAircraft: () => aircraftByAltitude
+  }
+}
+
+/** Adds world coordinates and the altitude colour to a decoded point. */
+export function createPathPoint(point) {
+  const { x, y } = projectToWorld(point)
+  return { x, y, t: point.t, color: getAltitudeColor(point.altFt, point.isOnGround) }
+}
+
+function createAircraft(report, trail) {
+  const { x, y } = projectToWorld(report)
+  const isMoving = report.state === 'active' && report.trackDeg !== null && report.gsKt !== null
+  const unitsPerNm = getWorldUnitsPerNm(report.lat)
+  const speed = isMoving ? (report.gsKt * unitsPerNm) / HOUR_MS : 0
+  const track = (report.trackDeg ?? 0) * RADIANS_PER_DEGREE
+  return {
+    report,
+    trail,
+    color: getAircraftColor(report),
+    drawOrder: report.state === 'stale' || report.isOnGround ? -1e6 : (report.altFt ?? 0),
+    x,
+    y,
+    unitsPerNm,
+    velocityX: speed * Math.sin(track),
+    velocityY: -speed * Math.cos(track),
+    correctionX: 0,
+    correctionY: 0
+  }
+}
+
+function clampExtrapolation(ageMs) {
+  return Math.max(0, Math.min(ageMs, MAX_EXTRAPOLATION_MS))
+}
+
+function setCorrection(aircraft, drawnPosition, nowMs) {
+  const elapsedMs = clampExtrapolation(nowMs - aircraft.report.t)
+  const offsetX = wrapWorldOffset(drawnPosition.x - aircraft.x - aircraft.velocityX * elapsedMs)
+  const offsetY = drawnPosition.y - aircraft.y - aircraft.velocityY * elapsedMs
+  if (offsetX ** 2 + offsetY ** 2 > (MAX_CORRECTION_NM * aircraft.unitsPerNm) ** 2) return
+  aircraft.correctionX = offsetX
+  aircraft.correctionY = offsetY
+}
+
+function extendTrail(trail, source) {
+  const last = trail[trail.length - 1]
+  if (last && source.t - last.t < TRAIL_INTERVAL_MS) return
+  const point = createPathPoint(source)
+  if (last) {
+    const distance = Math.hypot(wrapWorldOffset(point.x - last.x), point.y - last.y)
+    const speedKt = (distance / getWorldUnitsPerNm(source.lat) / (point.t - last.t)) * HOUR_MS
+    if (speedKt > MAX_TRAIL_SPEED_KT) trail.length = 0
+  }
+  trail.push(point)
+}
