@@ -1,0 +1,165 @@
+import pLimit from 'p-limit'
+
+import { DAY_MS } from '../tools/time.js'
+import { getCoverage } from './queries/coverageReport.js'
+import {
+  findKnownHexes,
+  getAirframe,
+  getFlight,
+  getTrack,
+  listReceiverIds,
+  loadOpenFlights,
+  loadTypeCounts
+} from './queries/flights.js'
+import { getPlaybackWindow } from './queries/playback.js'
+import { getReport } from './queries/report.js'
+import {
+  countFlights,
+  countFlightsByDay,
+  countFlightsToday,
+  searchFlights
+} from './queries/search.js'
+import { listNewAirframeCards, listSightingCards } from './queries/sightingCards.js'
+import { countFlightsBefore, getStorageInfo } from './queries/storageInfo.js'
+import { listRecentAlerts, loadCooldowns } from './storage/alerts.js'
+import { setCoverageOrigin } from './storage/coverage.js'
+import { buildFlightId } from './storage/flightIds.js'
+import { getMetadata } from './storage/metadata.js'
+import { listPollingPeriods } from './storage/pollingPeriods.js'
+import { isCorruptionError } from './storage/sql.js'
+import { deleteExpiredFlights, deleteFlight } from './writes/deletion.js'
+import { writeChanges } from './writes/writeChanges.js'
+
+const NO_CHANGES = {
+  hasNewFlights: false,
+  hasUpdatedFlights: false,
+  hasNewSightings: false,
+  hasAlerts: false,
+  hasDeletions: false
+}
+
+/**
+ * The logbook's methods on a migrated `connection`. A method that is named after an imported
+ * function has that function's parameters and result, without `connection` and `nowMs`.
+ */
+export async function createLogbook({ connection, clock, demo, onCorruption }) {
+  const enqueueWrite = pLimit(1)
+  const runningOperations = new Set()
+  const listeners = new Set()
+  let flightSequenceNumber = (await getMetadata(connection, 'flightSequenceNumber')) ?? 0
+  let closePromise = null
+
+  async function runOperation(startOperation) {
+    if (closePromise) throw new Error('The logbook is closed')
+    const operation = startOperation()
+    runningOperations.add(operation)
+    try {
+      return await operation
+    } catch (error) {
+      if (isCorruptionError(error)) onCorruption()
+      throw error
+    } finally {
+      runningOperations.delete(operation)
+    }
+  }
+
+  const runWrite = (write, ...args) => runOperation(() => enqueueWrite(write, connection, ...args))
+  const bindQuery =
+    (query) =>
+    (...args) =>
+      runOperation(() => query(connection, ...args))
+  const bindTimedQuery = (query) => (options) =>
+    bindQuery(query)({ ...options, nowMs: clock.getNowMs() })
+
+  // A listener runs in a microtask of its own, so its exception cannot fail a committed write.
+  function notifyListeners(changeFlags) {
+    for (const listener of listeners) {
+      Promise.resolve({ ...NO_CHANGES, ...changeFlags }).then(listener)
+    }
+  }
+
+  async function write(changes) {
+    const metadata = { ...changes.metadata, flightSequenceNumber }
+    notifyListeners(await runWrite(writeChanges, { ...changes, metadata }, demo))
+  }
+
+  /**
+   * Deletes the closed flights first seen more than `retentionDays` ago, in batches between which
+   * other writes run. Without `force` it runs at most once a day. Resolves to the number deleted.
+   */
+  async function applyRetention({ retentionDays, force = false }) {
+    if (retentionDays === null) return 0
+    if (!(retentionDays >= 1)) {
+      throw new RangeError(`retentionDays must be null or at least 1, received ${retentionDays}`)
+    }
+    const nowMs = clock.getNowMs()
+    const lastRetentionAt = await bindQuery(getMetadata)('lastRetentionAt')
+    if (!force && Math.abs(nowMs - (lastRetentionAt ?? 0)) < DAY_MS) return 0
+
+    const cutoffMs = nowMs - retentionDays * DAY_MS
+    let deletedCount = 0
+    while (!closePromise) {
+      const batchSize = await runWrite(deleteExpiredFlights, cutoffMs, nowMs)
+      if (batchSize === 0) break
+      deletedCount += batchSize
+    }
+    if (deletedCount > 0) notifyListeners({ hasDeletions: true })
+    return deletedCount
+  }
+
+  return {
+    demo,
+
+    /** A new id. The next `write` stores the sequence number that keeps ids unique. */
+    createFlightId: (firstSeenAt) => buildFlightId(firstSeenAt, ++flightSequenceNumber),
+
+    /** See `writeChanges`. A rejected write has changed nothing. */
+    write,
+    setMetadata: (key, value) => write({ metadata: { [key]: value } }),
+    setCoverageOrigin: (home) => runWrite(setCoverageOrigin, home),
+    applyRetention,
+
+    async deleteFlight(flightId) {
+      await runWrite(deleteFlight, flightId)
+      notifyListeners({ hasDeletions: true })
+    },
+
+    /** Calls `listener` with the flags of `NO_CHANGES` after each commit. Returns `unsubscribe`. */
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => {
+        listeners.delete(listener)
+      }
+    },
+
+    loadOpenFlights: bindQuery(loadOpenFlights),
+    loadCooldowns: bindQuery(loadCooldowns),
+    loadTypeCounts: bindQuery(loadTypeCounts),
+    findKnownHexes: bindQuery(findKnownHexes),
+    getMetadata: bindQuery(getMetadata),
+
+    searchFlights: bindQuery(searchFlights),
+    countFlights: bindQuery(countFlights),
+    countFlightsByDay: bindQuery(countFlightsByDay),
+    countFlightsToday: bindTimedQuery(countFlightsToday),
+    countFlightsBefore: bindQuery(countFlightsBefore),
+    getFlight: bindQuery(getFlight),
+    getTrack: bindQuery(getTrack),
+    getAirframe: bindQuery(getAirframe),
+    listReceiverIds: bindQuery(listReceiverIds),
+    listSightingCards: bindQuery(listSightingCards),
+    listNewAirframeCards: bindQuery(listNewAirframeCards),
+    listRecentAlerts: bindQuery(listRecentAlerts),
+    listPollingPeriods: bindQuery(listPollingPeriods),
+    getReport: bindTimedQuery(getReport),
+    getCoverage: bindTimedQuery(getCoverage),
+    getPlaybackWindow: bindQuery(getPlaybackWindow),
+    getStorageInfo: bindQuery(getStorageInfo),
+
+    /** Waits for the operations that have started, then closes the file. Later calls reject. */
+    close() {
+      closePromise ??= Promise.allSettled([...runningOperations]).then(() => connection.close())
+      return closePromise
+    }
+  }
+}

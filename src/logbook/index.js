@@ -1,0 +1,10 @@
+export { archiveLogbook, deleteDemoLogbook, openLogbook } from './openLogbook.js'
+export { SCHEMA_VERSION } from './storage/migrations.js'
+export { createBackup } from './transfer/backup.js'
+export { exportLogbookCsv } from './transfer/exportLogbookCsv.js'
+export {
+  cancelRestore,
+  commitRestore,
+  confirmRestoredSettings,
+  stageRestore
+} from './transfer/restore.js'

@@ -1,0 +1,32 @@
+import { HOUR_MS, SECOND_MS } from '../../tools/time.js'
+import { getFirstFlightId } from '../storage/flightIds.js'
+import { parseFlightRow } from '../storage/flightRows.js'
+import { listPollingPeriods } from '../storage/pollingPeriods.js'
+import { loadTracks } from '../storage/tracks.js'
+
+// Equals the condition of the index longFlightByEnd. A shorter flight is found by its id.
+const LONG_FLIGHT_MS = 2 * HOUR_MS
+
+/**
+ * The traffic of a time window.
+ *
+ * @returns {Promise<{ flights: object[], pollingPeriods: { startAt, endAt }[] }>} The Flights that
+ *   overlap the window, oldest first, each with its whole `track` (TrackPoint[], possibly empty).
+ */
+export async function getPlaybackWindow(connection, { fromMs, toMs }) {
+  const rows = await connection.query(
+    `SELECT * FROM flight WHERE id IN (
+       SELECT id FROM flight WHERE id >= ?1 AND id < ?2 AND lastSeenAt >= ?3
+       UNION ALL
+       SELECT id FROM flight INDEXED BY longFlightByEnd
+       WHERE lastSeenAt - firstSeenAt > ${LONG_FLIGHT_MS} AND lastSeenAt >= ?3 AND id < ?1
+     ) AND firstSeenAt <= ?4 ORDER BY id`,
+    [getFirstFlightId(fromMs - LONG_FLIGHT_MS), getFirstFlightId(toMs + SECOND_MS), fromMs, toMs]
+  )
+  const flightIds = rows.map((row) => row.id)
+  const tracks = await loadTracks(connection, flightIds)
+  return {
+    flights: rows.map((row) => ({ ...parseFlightRow(row), track: tracks.get(row.id) ?? [] })),
+    pollingPeriods: await listPollingPeriods(connection, { fromMs, toMs })
+  }
+}

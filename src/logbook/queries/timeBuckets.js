@@ -1,0 +1,78 @@
+import { DAY_MS, HOUR_MS } from '../../tools/time.js'
+import { QUARTER_HOUR_MS } from '../storage/summaryDefinitions.js'
+import { getDayStartMs, getNextDayStartMs } from './localTime.js'
+
+const EMPTY_BUCKET = { flightCount: 0, loggedMs: 0, durationMs: 0 }
+
+/** Returns a function that counts the flights from `startMs` up to `endMs`, both quarter hours. */
+function createFlightCounter({ quarters, flightCounts }, originMs, lastQuarter) {
+  const firstQuarter = Math.floor(originMs / QUARTER_HOUR_MS)
+  const countsByQuarter = new Uint32Array(Math.max(0, lastQuarter - firstQuarter + 1))
+  for (let index = 0; index < quarters.length; index++) {
+    countsByQuarter[quarters[index] - firstQuarter] += flightCounts[index]
+  }
+  return (startMs, endMs) => {
+    const startIndex = Math.floor(startMs / QUARTER_HOUR_MS) - firstQuarter
+    const endIndex = Math.min(endMs / QUARTER_HOUR_MS - firstQuarter, countsByQuarter.length)
+    let flightCount = 0
+    for (let index = startIndex; index < endIndex; index++) flightCount += countsByQuarter[index]
+    return flightCount
+  }
+}
+
+/** Returns a function that measures the logged time in an interval. Intervals must ascend. */
+function createLoggedTimeMeter(periods) {
+  let firstIndex = 0
+  return (startMs, endMs) => {
+    while (firstIndex < periods.length && periods[firstIndex].endAt <= startMs) firstIndex++
+    let loggedMs = 0
+    for (let index = firstIndex; periods[index]?.startAt < endMs; index++) {
+      loggedMs += Math.min(periods[index].endAt, endMs) - Math.max(periods[index].startAt, startMs)
+    }
+    return loggedMs
+  }
+}
+
+/**
+ * Distributes flights and logged time over the local hours of the day and the local days.
+ *
+ * @param {object} options
+ * @param {object} options.quarterCounts The result of `loadQuarterCounts`; none before `fromMs`.
+ * @param {object[]} options.periods The result of `listPollingPeriods`.
+ * @returns {{ hours: object[], days: object[] }} As in a Report.
+ */
+export function buildTimeBuckets({ quarterCounts, periods, fromMs, toMs }) {
+  // Flights lie after `toMs` when the clock was set back.
+  const lastQuarter = quarterCounts.quarters.reduce((last, quarter) => Math.max(last, quarter), 0)
+  const lastMs = Math.max(toMs, lastQuarter * QUARTER_HOUR_MS)
+  const firstDayStartMs = getDayStartMs(fromMs)
+  const countFlights = createFlightCounter(quarterCounts, firstDayStartMs, lastQuarter)
+  const measureLoggedMs = createLoggedTimeMeter(periods)
+  const hours = Array.from({ length: 24 }, (_, hour) => ({ hour, ...EMPTY_BUCKET }))
+  const days = []
+
+  for (let dayStartMs = firstDayStartMs; dayStartMs <= lastMs;) {
+    const day = { startMs: dayStartMs, endMs: getNextDayStartMs(dayStartMs), ...EMPTY_BUCKET }
+    // Only a day with a change of UTC offset needs a time zone lookup for each step.
+    const isRegularDay = day.endMs - day.startMs === DAY_MS
+    const stepMs = isRegularDay ? HOUR_MS : QUARTER_HOUR_MS
+    for (let startMs = day.startMs; startMs < day.endMs; startMs += stepMs) {
+      const endMs = startMs + stepMs
+      const hour = isRegularDay ? (startMs - day.startMs) / HOUR_MS : new Date(startMs).getHours()
+      const flightCount = countFlights(startMs, endMs)
+      const loggedMs = measureLoggedMs(startMs, endMs)
+      const durationMs = Math.max(0, Math.min(endMs, toMs) - Math.max(startMs, fromMs))
+      addToBucket(hours[hour], flightCount, loggedMs, durationMs)
+      addToBucket(day, flightCount, loggedMs, durationMs)
+    }
+    days.push(day)
+    dayStartMs = day.endMs
+  }
+  return { hours, days }
+}
+
+function addToBucket(bucket, flightCount, loggedMs, durationMs) {
+  bucket.flightCount += flightCount
+  bucket.loggedMs += loggedMs
+  bucket.durationMs += durationMs
+}

@@ -1,0 +1,38 @@
+import { MINUTE_MS } from '../../tools/time.js'
+import { getFirstFlightId, IDS_PER_DAY } from './flightIds.js'
+
+// Reports read summary tables of the closed flights, kept per scope and UTC day. The SQL fragments
+// here define those summaries for both the writer and the reader.
+
+/** The scope that counts each flight once. Every other scope is a receiver id. */
+export const ALL_RECEIVERS = ''
+
+/** Every UTC offset in use is a multiple of this, so a quarter hour lies in one local hour. */
+export const QUARTER_HOUR_MS = 15 * MINUTE_MS
+
+/** One row per flight and scope, with the flight's UTC day. */
+export const SCOPED_FLIGHT = `(
+  SELECT flight.*, scopes.value AS scope, flight.id / ${IDS_PER_DAY} AS day
+  FROM flight CROSS JOIN json_each(json_insert(receiverIds, '$[#]', '${ALL_RECEIVERS}')) AS scopes)`
+
+/**
+ * `key` is the value that flights are counted by; a flight with a NULL key is not counted.
+ * `hasTotal` adds an all-time count.
+ */
+export const COUNT_DIMENSIONS = {
+  quarter: { key: `id / ${getFirstFlightId(QUARTER_HOUR_MS)}`, hasTotal: false },
+  receiverCount: { key: 'json_array_length(receiverIds)', hasTotal: true },
+  operator: { key: 'IIF(isSurfaceObject, NULL, operator)', hasTotal: true },
+  type: { key: 'IIF(isSurfaceObject, NULL, typeCode)', hasTotal: true }
+}
+
+/** The flight with the highest score holds a record. Of equal scores, the lowest id wins. */
+export const RECORD_SCORES = {
+  farthest: 'IIF(isSurfaceObject, NULL, maxDistNm)',
+  closest: 'IIF(isSurfaceObject, NULL, -minDistNm)',
+  highest: 'IIF(isSurfaceObject, NULL, maxAltFt)',
+  fastest: 'IIF(isSurfaceObject, NULL, maxGsKt)'
+}
+
+/** A temporary address, which starts with `~`, identifies no airframe. */
+export const HAS_AIRFRAME = "hex NOT LIKE '~%'"
