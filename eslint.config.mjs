@@ -21,6 +21,7 @@ const NATIVE_SERVICE_IMPORTS = {
     '@react-native-community/*',
     '@react-native-documents/*',
     '@sayem314/*',
+    'fold-posture',
     'react-native-blob-util',
     'react-native-device-info',
     'react-native-edge-to-edge',

@@ -1,0 +1,15 @@
+<resources>
+    <style name="AppTheme" parent="Theme.EdgeToEdge">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/background</item>
+        <item name="colorAccent">@color/primary</item>
+        <item name="enforceNavigationBarContrast">false</item>
+    </style>
+
+    <style name="LaunchTheme" parent="Theme.SplashScreen">
+        <item name="android:windowLightStatusBar">false</item>
+        <item name="postSplashScreenTheme">@style/AppTheme</item>
+        <item name="windowSplashScreenAnimatedIcon">@drawable/launch_logo</item>
+        <item name="windowSplashScreenBackground">@color/background</item>
+    </style>
+</resources>
