@@ -1,3 +1,5 @@
 export { createFormatters, getAircraftName, joinParts, MISSING_VALUE } from './createFormatters'
 export { createI18n } from './createI18n'
+export { describeAlertAircraft, describeAlertReason } from './describeAlert'
 export { FormattersProvider, useFormatters } from './FormattersProvider'
+export { formatReceiverFailure } from './formatReceiverFailure'

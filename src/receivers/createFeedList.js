@@ -19,7 +19,7 @@ function isSameFeed(first, second) {
 
 /**
  * Groups matches of `probeHost` into feeds, since one decoder is often served on several ports.
- * A feed is `{ id, feederName, address, allAddresses, aircraftCount }`, named after its first match.
+ * A feed is `{ id, feederName, lastOctet, address, allAddresses, aircraftCount }`.
  */
 export function createFeedList() {
   const matchGroups = []
@@ -37,6 +37,7 @@ export function createFeedList() {
         return {
           id: formatHostAndPort(address),
           feederName: endpoint.feederName,
+          lastOctet: address.host.split('.').pop(),
           address,
           allAddresses: matches.map((match) => match.address),
           aircraftCount: document.reports.length

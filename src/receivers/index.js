@@ -7,7 +7,7 @@ export { fetchAircraftDocument } from './fetchAircraftDocument'
 export { fetchReceiverInfo } from './fetchReceiverInfo'
 export { isRepeatedDocument, parseAircraftDocument } from './parseAircraftDocument'
 export { MAX_PORT, MIN_PORT, parseReceiverAddress } from './parseReceiverAddress'
-export { findAlternativeEndpoint } from './probeHost'
+export { findAlternativeEndpoint, isPortClosed } from './probeHost'
 export { isReceiverUnreachable } from './receiverStatus'
 export {
   getNameLength,
