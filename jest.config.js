@@ -41,6 +41,17 @@ module.exports = {
       ...sharedConfig,
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: {
+        ...sharedConfig.transform,
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'
+      },
+      moduleNameMapper: {
+        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src'
+      },
+      globalSetup: '<rootDir>/dev/testing/buildTestReference.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpReactNative.js'],
       testMatch: ['**/*.spec.jsx', '**/src/platform/**/*.spec.js']
     }
   ]

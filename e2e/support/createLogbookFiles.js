@@ -1,0 +1,22 @@
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+
+import { createNodeDatabase } from '../../dev/node/createNodeDatabase'
+import { seedLogbook } from '../../dev/testing/seedLogbook'
+
+/** Runs `writeLogbook(logbook)` on a new logbook and returns its files as Buffers by name. */
+export async function createLogbookFiles(clock, writeLogbook) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'rooftop-radar-logbook-'))
+  try {
+    await seedLogbook({ database: createNodeDatabase({ directory }), clock }, writeLogbook)
+
+    const filesByName = {}
+    for (const fileName of await readdir(directory)) {
+      filesByName[fileName] = await readFile(path.join(directory, fileName))
+    }
+    return filesByName
+  } finally {
+    await rm(directory, { recursive: true })
+  }
+}
