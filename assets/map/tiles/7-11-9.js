@@ -1,0 +1,1 @@
+document.currentScript.tiles = {"7-91-78":"H4sIAAAAAAACA5Mqr2DiYslJzEvRaHAQ0hViYmCQYFZS5ZzlMauqyIiPy9zNi8vKXaaXUVx9OSOftxeLixmXBKuANKe0Ar+QHlS5Guczz0UuSUkSAR2MKosYGWcx9jL2MLorVBvLevpby3cyxnUyJYnzS7HnZuZF5efnKjFpMAAAhZGfqXkAAAA="}

@@ -1,0 +1,1 @@
+document.currentScript.tiles = {"7-65-87":"H4sIAAAAAAACA5NKrmDiYslJzEvRaHAQ8hRiYmCQYFZy5Nwn0SJ0iZHFWYxBzqyIdQ2jT0GFVJnpAkZjq4uMcoHCmxndrJklmcWdc0uVWfgsJWV5EkUD9YwFzY1UDjEKq0nyS7HnZuZF5efnKjFpMAAAIIIzlWUAAAA="}
