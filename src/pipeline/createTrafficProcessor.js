@@ -126,6 +126,7 @@ export function createTrafficProcessor({
       if (isRunning) publisher.publish()
     },
 
+    listLiveAircraft: () => listLiveAircraft(tracker, getNowMs()),
     getTrails: () => getTrails(tracker, getNowMs()),
     listRecentPasses: () => listRecentPasses(tracker, getNowMs())
   }

@@ -111,6 +111,7 @@ function insertMessage(contact, message) {
 
 function extendTrail(trail, { report, positionAt }) {
   if (trail.length > 0 && positionAt - trail[trail.length - 1].t < TRAIL_INTERVAL_MS) return
-  trail.push({ lat: report.lat, lon: report.lon, altFt: report.altFt, t: positionAt })
+  const { lat, lon, altFt, isOnGround } = report
+  trail.push({ lat, lon, altFt, isOnGround, t: positionAt })
   while (positionAt - trail[0].t > TRAIL_DURATION_MS) trail.shift()
 }
