@@ -1,17 +1,16 @@
 import { open } from '@op-engineering/op-sqlite'
 import pLimit from 'p-limit'
 
-// The last statement fails on a file that is not a database, before anything is written to it.
-const COMMON_STATEMENTS = [
-  'PRAGMA busy_timeout = 5000',
-  'PRAGMA temp_store = MEMORY',
-  'SELECT count(*) FROM sqlite_schema'
-]
-const WRITER_STATEMENTS = [
-  'PRAGMA journal_mode = WAL',
-  'PRAGMA synchronous = NORMAL',
-  'PRAGMA foreign_keys = ON'
-]
+const COMMON_PRAGMAS = ['busy_timeout = 5000', 'temp_store = MEMORY']
+const WRITER_PRAGMAS = ['journal_mode = WAL', 'synchronous = NORMAL', 'foreign_keys = ON']
+
+// Fails on a file that is not a database or has a malformed schema, before anything is written.
+async function configureConnection(sqlite, isReadOnly) {
+  const pragmas = isReadOnly ? COMMON_PRAGMAS : [...COMMON_PRAGMAS, ...WRITER_PRAGMAS]
+  for (const pragma of pragmas) await sqlite.execute(`PRAGMA ${pragma}`)
+  // The first read opens the WAL. A connection that never opened it does not remove it on close.
+  await sqlite.execute('SELECT count(*) FROM sqlite_schema')
+}
 
 function convertBlobs(rows) {
   for (const row of rows) {
@@ -33,8 +32,7 @@ const nestParameters = ([sql, params = []]) => [sql, [params]]
 export async function openSqlite({ directory, fileName, isReadOnly }) {
   const sqlite = open({ location: directory, name: fileName, readOnly: isReadOnly })
   try {
-    const statements = isReadOnly ? COMMON_STATEMENTS : [...COMMON_STATEMENTS, ...WRITER_STATEMENTS]
-    for (const sql of statements) await sqlite.execute(sql)
+    await configureConnection(sqlite, isReadOnly)
   } catch (error) {
     sqlite.close()
     throw error
