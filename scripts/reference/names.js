@@ -19,8 +19,8 @@ export function getCityName(locality) {
 export function getTypeNames(description) {
   const [, manufacturer, model] = description.trim().match(/^((?:[A-Z][A-Z.&'-]+ )*)(.*)$/)
   // Words of up to three letters are acronyms, such as PZL.
-  const capitalized = manufacturer.replace(/[A-Z]{4,}/g, (word) => {
-    return word[0] + word.slice(1).toLowerCase()
+  const capitalized = manufacturer.replace(/(MC)?([A-Z])([A-Z]{3,})/g, (_, prefix, first, rest) => {
+    return (prefix ? 'Mc' : '') + first + rest.toLowerCase()
   })
   const name = capitalized + model
   return { name, shortName: /^\d/.test(model) ? name : model }

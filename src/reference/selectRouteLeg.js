@@ -8,9 +8,15 @@ const MAX_DETOUR_FRACTION = 0.2
 const TERMINAL_AREA_NM = 50
 const MAX_TRACK_ERROR_DEG = 80
 
-// An airliner below this altitude is within `LOW_ALTITUDE_RANGE_NM` of one end of its leg.
-const LOW_ALTITUDE_FT = 10000
-const LOW_ALTITUDE_RANGE_NM = 120
+// Beyond this distance from both airports an aircraft is at cruising altitude. Turboprops cruise
+// low, but do not fly long legs.
+const CRUISE_DISTANCE_NM = 130
+const LONG_LEG_NM = 700
+const MIN_CRUISE_ALT_FT = { shortLeg: 10000, longLeg: 20000 }
+
+// No climb or descent is steeper than this, starting from the highest airports.
+const MAX_GRADIENT_FT_PER_NM = 500
+const MAX_AIRPORT_ELEVATION_FT = 15000
 const GROUND_RANGE_NM = 5
 
 const CLIMB_RATE_FPM = 500
@@ -18,9 +24,12 @@ const CLIMB_RATE_FPM = 500
 // A leg is ambiguous when another plausible leg is within this cost of it.
 const MIN_COST_MARGIN = 0.1
 
-function getMaxAirportDistanceNm({ isOnGround, altFt }) {
-  if (isOnGround) return GROUND_RANGE_NM
-  return (altFt ?? Infinity) < LOW_ALTITUDE_FT ? LOW_ALTITUDE_RANGE_NM : Infinity
+function isAltitudePlausible({ altFt = null, isOnGround }, airportDistanceNm, legNm) {
+  if (isOnGround) return airportDistanceNm <= GROUND_RANGE_NM
+  if (altFt === null) return true
+  if (altFt > MAX_AIRPORT_ELEVATION_FT + MAX_GRADIENT_FT_PER_NM * airportDistanceNm) return false
+  const minCruiseAltFt = MIN_CRUISE_ALT_FT[legNm > LONG_LEG_NM ? 'longLeg' : 'shortLeg']
+  return airportDistanceNm <= CRUISE_DISTANCE_NM || altFt >= minCruiseAltFt
 }
 
 /** 0 when the aircraft's track points at `destination`, up to 180. Null without a track. */
@@ -36,7 +45,7 @@ function getLegCost({ origin, destination }, aircraft) {
   const legNm = getDistanceNm(origin, destination)
   const detour = (flownNm + remainingNm - legNm) / (MAX_DETOUR_NM + MAX_DETOUR_FRACTION * legNm)
   const airportDistanceNm = Math.min(flownNm, remainingNm)
-  if (detour > 1 || airportDistanceNm > getMaxAirportDistanceNm(aircraft)) return Infinity
+  if (detour > 1 || !isAltitudePlausible(aircraft, airportDistanceNm, legNm)) return Infinity
 
   const trackErrorDeg = getTrackErrorDeg(aircraft, destination)
   const isOffTrack = trackErrorDeg > MAX_TRACK_ERROR_DEG
