@@ -9,7 +9,8 @@ export function useSession() {
 
 /**
  * `{ reference, pipeline, logbook, logbookProblem }` of the current mode. All are `null` while
- * they open. `logbook` stays `null` when `logbookProblem` names the reason.
+ * they open. `logbookProblem` names why `logbook` could not be opened, or is `corrupt` once an open
+ * one turns out to be damaged.
  */
 export function useServices() {
   const session = useSession()

@@ -37,6 +37,11 @@ export function createSession({ platform, store, persistor, i18n }) {
     listeners.forEach((listener) => listener())
   }
 
+  // The logbook stays open, so that the user can still read and export its undamaged part.
+  function reportCorruption() {
+    if (services.logbook) publishServices({ ...services, logbookProblem: 'corrupt' })
+  }
+
   async function closeCurrentServices() {
     const closingServices = services
     publishServices(CLOSED_SERVICES)
@@ -46,10 +51,19 @@ export function createSession({ platform, store, persistor, i18n }) {
 
   async function openCurrentServices() {
     const openedMode = mode
-    const { reference } = await referencePromise
+    const { reference: bundledReference } = await referencePromise
     const isCurrent = () => shallowEqual(openedMode, selectMode(store.getState()))
     publishServices(
-      await openServices({ platform, store, persistor, i18n, reference, isCurrent, ...openedMode })
+      await openServices({
+        platform,
+        store,
+        persistor,
+        i18n,
+        bundledReference,
+        isCurrent,
+        onCorruption: reportCorruption,
+        ...openedMode
+      })
     )
   }
 

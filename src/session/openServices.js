@@ -31,14 +31,20 @@ export async function openServices({
   isDemo,
   demoHome,
   isCurrent,
-  ...bundled
+  bundledReference,
+  onCorruption
 }) {
   const { clock, database } = platform
-  const { kind, logbook = null } = await openLogbook({ database, clock, demo: isDemo })
+  const { kind, logbook = null } = await openLogbook({
+    database,
+    clock,
+    demo: isDemo,
+    onCorruption
+  })
   const demo = isDemo
-    ? await createDemo({ reference: bundled.reference, home: demoHome, clock })
+    ? await createDemo({ reference: bundledReference, home: demoHome, clock })
     : null
-  const { fetch, reference } = demo ?? { fetch: platform.fetch, reference: bundled.reference }
+  const { fetch, reference } = demo ?? { fetch: platform.fetch, reference: bundledReference }
 
   const ifCurrent = (callback) => (value) => isCurrent() && callback(value)
 
@@ -56,13 +62,16 @@ export async function openServices({
   const followAppState = (isAppActive) => (isAppActive ? pipeline.start() : pipeline.stop())
   const unsubscribers = [
     observeStore(store, selectPipelineConfiguration, ifCurrent(pipeline.configure)),
-    observeStore(store, selectIsAppActive, ifCurrent(followAppState))
+    observeStore(store, selectIsAppActive, ifCurrent(followAppState)),
+    // On iOS this is the only sign that the local network permission prompt has closed.
+    platform.appState.subscribe((isAppActive) => isAppActive && pipeline.retry())
   ]
   const retention = logbook && scheduleRetention({ clock, logbook, store })
   const history =
     logbook && demo?.writeHistory({ logbook, settings: selectSettings(store.getState()) })
 
   return {
+    isDemo,
     reference,
     pipeline,
     logbook,

@@ -9,14 +9,17 @@ import { IconTile } from './IconTile'
 const TONE_COLORS = { success: COLORS.success, warning: COLORS.warning, danger: COLORS.danger }
 
 /** A card that says what happened. `tone` is that of `Card`; `children` are its buttons. */
-export function Notice({ tone = 'raised', icon, title, message, style, children }) {
+export function Notice({ tone = 'raised', icon, title, message, detail, style, children }) {
   return (
     <Card tone={tone} style={[styles.card, style]}>
-      <View accessible aria-live="polite" style={styles.body}>
+      <View accessible style={styles.body}>
         <IconTile icon={icon} color={TONE_COLORS[tone] ?? COLORS.primary} />
         <View style={styles.text}>
-          <AppText variant="value">{title}</AppText>
+          <AppText variant="value" aria-live="polite">
+            {title}
+          </AppText>
           {message ? <AppText color={COLORS.textMuted}>{message}</AppText> : null}
+          {detail ? <AppText color={COLORS.textMuted}>{detail}</AppText> : null}
         </View>
       </View>
       {children ? <View style={[commonStyles.wrappingRow, styles.actions]}>{children}</View> : null}

@@ -14,22 +14,20 @@ export function Stat({ label, style, children, ...valueProps }) {
   )
 }
 
-/** Lays out `stats` (props of `Stat`, plus `isWide` for a whole row) in three columns, or two with large text. */
+/** Lays out `stats` (props of `Stat`, plus `columnSpan`) in three columns, or two with large text. */
 export function StatGrid({ stats }) {
-  const { hasLargeText } = useLayout()
-  const columnStyle = hasLargeText ? styles.half : styles.third
+  const columnCount = useLayout().hasLargeText ? 2 : 3
   return (
     <View style={styles.grid}>
-      {stats.map(({ isWide, ...statProps }) => (
-        <Stat key={statProps.label} style={isWide ? styles.whole : columnStyle} {...statProps} />
-      ))}
+      {stats.map(({ columnSpan = 1, ...statProps }) => {
+        const width = `${Math.floor(Math.min(1, columnSpan / columnCount) * 100)}%`
+        return <Stat key={statProps.label} style={[styles.cell, { width }]} {...statProps} />
+      })}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
-  third: { width: '33.3%', paddingRight: 4 },
-  half: { width: '50%', paddingRight: 4 },
-  whole: { width: '100%' }
+  cell: { paddingRight: 4 }
 })

@@ -29,9 +29,9 @@ export function BannerFrame({ children }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const isDemo = useSelector(selectIsDemo)
-  const { logbookProblem } = useServices()
+  const { logbook, logbookProblem } = useServices()
   const writePauseCause = useSelector(selectLoggingPauseCause)
-  const pauseCause = logbookProblem ? 'logbookClosed' : writePauseCause
+  const pauseCause = logbookProblem && !logbook ? 'logbookClosed' : writePauseCause
   const hasBanner = isDemo || pauseCause !== null
   const contentInsets = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),

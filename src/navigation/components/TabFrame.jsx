@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
+import { AircraftSheetHost } from '../../screens/components/AircraftSheet/AircraftSheetHost'
 import { selectIsFullScreen } from '../../store/traffic'
 import { commonStyles } from '../../styles/commonStyles'
 import { COLORS, SIZES } from '../../styles/tokens'
@@ -49,7 +50,7 @@ export function TabFrame({ state, navigation, children }) {
           {tabButtons}
         </View>
       )}
-      <View style={commonStyles.fill}>
+      <AircraftSheetHost tabName={state.routes[state.index].name}>
         <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
         {hasBar && (
           <View
@@ -62,7 +63,7 @@ export function TabFrame({ state, navigation, children }) {
             {tabButtons}
           </View>
         )}
-      </View>
+      </AircraftSheetHost>
     </View>
   )
 }

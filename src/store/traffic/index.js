@@ -1,2 +1,3 @@
+export * from './conditionSelectors'
 export * from './selectors'
 export * from './trafficReducer'

@@ -1,9 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
+import { isReceiverUnreachable } from '../../receivers'
 import { selectActiveReceivers } from '../receivers'
+import { selectIsDemo } from '../settings'
+import { selectHasLocalNetwork } from '../status'
 
 // The default memoiser keeps a result for every argument that is alive; one result is enough here.
-const createSnapshotSelector = (inputSelectors, combine) =>
+export const createSnapshotSelector = (inputSelectors, combine) =>
   createSelector(inputSelectors, combine, { memoize: lruMemoize, argsMemoize: lruMemoize })
 
 export const selectAllAircraft = (state) => state.traffic.aircraft
@@ -22,11 +25,32 @@ export const selectFilteredReceivers = createSnapshotSelector(
   (receivers, filterReceiver) => (filterReceiver ? [filterReceiver] : receivers)
 )
 
-export const selectFilteredAircraft = createSnapshotSelector(
+export function selectIsUnreachable(state) {
+  return (
+    !selectIsDemo(state) &&
+    isReceiverUnreachable({
+      receivers: selectFilteredReceivers(state),
+      statuses: selectReceiverStatuses(state),
+      hasLocalNetwork: selectHasLocalNetwork(state)
+    })
+  )
+}
+
+const selectHeardAircraft = createSnapshotSelector(
   [selectAllAircraft, selectFilterReceiver],
   (aircraftList, receiver) =>
     receiver ? aircraftList.filter(({ heardBy }) => heardBy.includes(receiver.id)) : aircraftList
 )
+
+/** The aircraft of the receiver filter. While its receivers are unreachable, all of them are stale. */
+export const selectFilteredAircraft = createSnapshotSelector(
+  [selectHeardAircraft, selectIsUnreachable],
+  (aircraftList, isUnreachable) => (isUnreachable ? aircraftList.map(markAsStale) : aircraftList)
+)
+
+export function markAsStale(aircraft) {
+  return { ...aircraft, state: 'stale', approach: null }
+}
 
 export const selectAircraftCount = (state) => selectFilteredAircraft(state).length
 

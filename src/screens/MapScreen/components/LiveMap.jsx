@@ -1,0 +1,91 @@
+import { useCallback, useContext, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { useFormatters } from '../../../i18n'
+import { selectHome } from '../../../store/settings'
+import { selectIsFullScreen, selectSelectedHex, setSelectedHex } from '../../../store/traffic'
+import { SIZES } from '../../../styles/tokens'
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext, useIsVisible, useLayout } from '../../../ui'
+import { MapView } from '../../../ui/map/MapView'
+import { SheetCoverContext } from '../../components/AircraftSheet/SheetCoverContext'
+import { useCoverageOutlines } from '../useCoverageOutlines'
+import { useLiveTrafficSource } from '../useLiveTrafficSource'
+import { getDisplayPanelInsets, RadarDisplay } from './RadarDisplay'
+import { MapControls } from './MapControls'
+import { StatusBarShade } from './StatusBarShade'
+
+const TOP_BAR_HEIGHT = SIZES.touchTarget + 16
+const COMPACT_MAX_HEIGHT = 400
+
+/** The live map under its controls. `listDirection` says where the traffic pane adjoins it, if at all. */
+export function LiveMap({ listDirection, style }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const safeInsets = useSafeAreaInsets()
+  const { isLandscape } = useLayout()
+  const { units, languageTag } = useFormatters()
+  const { sheetTop, panelWidth } = useContext(SheetCoverContext)
+  const home = useSelector(selectHome)
+  const selectedHex = useSelector(selectSelectedHex)
+  const isFullScreen = useSelector(selectIsFullScreen)
+  const mapRef = useRef(null)
+  const [height, setHeight] = useState(0)
+  const [tapCount, setTapCount] = useState(0)
+  const recenterMap = useCallback(() => mapRef.current.recenter(), [])
+
+  const sheetOverlap = Math.max(0, height - sheetTop)
+  const controlInsets = {
+    top: safeInsets.top,
+    left: safeInsets.left,
+    right: listDirection === 'row' ? 0 : Math.max(safeInsets.right, panelWidth),
+    bottom: listDirection === 'column' ? 0 : safeInsets.bottom
+  }
+  const displayInsets = isFullScreen
+    ? getDisplayPanelInsets(isLandscape, safeInsets)
+    : controlInsets
+  const mapInsets = {
+    top: controlInsets.top + (isFullScreen ? 0 : TOP_BAR_HEIGHT),
+    left: controlInsets.left,
+    right: Math.max(controlInsets.right, displayInsets.right),
+    bottom: Math.max(displayInsets.bottom, sheetOverlap)
+  }
+
+  return (
+    <View style={style} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <MapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        accessibilityLabel={t('live.mapLabel')}
+        isVisible={useIsVisible()}
+        home={home}
+        units={units}
+        languageTag={languageTag}
+        insets={mapInsets}
+        trafficSource={useLiveTrafficSource()}
+        coverageOutlines={useCoverageOutlines()}
+        selectedHex={selectedHex}
+        showsCompass={isFullScreen}
+        onSelect={(hex) => dispatch(setSelectedHex(hex))}
+        onTap={() => setTapCount((count) => count + 1)}
+      />
+      <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+        {isFullScreen ? (
+          <RadarDisplay mapTapCount={tapCount} />
+        ) : (
+          <>
+            <StatusBarShade height={safeInsets.top} />
+            <MapControls
+              insets={controlInsets}
+              isCompact={height - controlInsets.top < COMPACT_MAX_HEIGHT}
+              isCovered={sheetOverlap > 0}
+              onRecenter={recenterMap}
+            />
+          </>
+        )}
+      </MaxFontScaleContext>
+    </View>
+  )
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { useFormatters } from '../../../i18n'
+import { selectHome } from '../../../store/settings'
+import { selectTrafficCondition, setFullScreen } from '../../../store/traffic'
+import { commonStyles } from '../../../styles/commonStyles'
+import { COLORS, SIZES } from '../../../styles/tokens'
+import { GlobalActions, IconButton, useVisibleSelector } from '../../../ui'
+import { AltitudeLegend } from '../../../ui/map/AltitudeLegend'
+import { SetHomeButton } from '../../components/SetHomeButton'
+import { ConditionNotice } from '../../components/TrafficCondition/ConditionNotice'
+import { NextOverheadCard } from './NextOverheadCard'
+import { RecentPassesDialog } from './RecentPassesDialog'
+import { StatusPill } from './StatusPill'
+
+const ATTRIBUTION_HEIGHT = 22
+
+function MapButtons({ isRow, onRecenter }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const [isRecentOpen, setIsRecentOpen] = useState(false)
+  return (
+    <View style={[styles.buttons, isRow && commonStyles.row]}>
+      <IconButton
+        mode="floating"
+        icon="history"
+        label={t('live.recent.title')}
+        onPress={() => setIsRecentOpen(true)}
+      />
+      <IconButton
+        mode="floating"
+        icon="fullscreen"
+        label={t('live.fullScreen.enter')}
+        onPress={() => dispatch(setFullScreen(true))}
+      />
+      <IconButton
+        mode="floating"
+        icon="crosshairs-gps"
+        color={COLORS.primary}
+        label={t('live.recentre')}
+        onPress={onRecenter}
+      />
+      {isRecentOpen && <RecentPassesDialog onDismiss={() => setIsRecentOpen(false)} />}
+    </View>
+  )
+}
+
+/** Everything over the map. `isCompact` is for a low pane; `isCovered` means that the sheet hides the bottom. */
+export function MapControls({ insets, isCompact, isCovered, onRecenter }) {
+  const { units } = useFormatters()
+  const home = useSelector(selectHome)
+  const condition = useVisibleSelector(selectTrafficCondition)
+
+  return (
+    <View style={[styles.area, insets]}>
+      <View style={styles.topBar}>
+        <View style={styles.pill}>
+          <StatusPill />
+        </View>
+        <GlobalActions mode="floating" />
+      </View>
+      {condition && <ConditionNotice condition={condition} style={styles.notice} />}
+      {!isCovered && (
+        <View style={styles.bottom}>
+          <View style={styles.bottomRow}>
+            <View style={styles.legend}>{!condition && <AltitudeLegend units={units} />}</View>
+            <MapButtons isRow={isCompact && condition !== null} onRecenter={onRecenter} />
+          </View>
+          {!condition && !home && <SetHomeButton style={styles.card} />}
+          {!condition && home && !isCompact && <NextOverheadCard style={styles.card} />}
+        </View>
+      )}
+    </View>
+  )
+}
+
+// Containers are `box-none`, so that touches between the controls reach the map.
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    paddingHorizontal: SIZES.margin,
+    paddingTop: 8,
+    paddingBottom: ATTRIBUTION_HEIGHT,
+    gap: 8,
+    pointerEvents: 'box-none'
+  },
+  topBar: { flexDirection: 'row', gap: 8, pointerEvents: 'box-none' },
+  pill: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  notice: { maxWidth: 420, zIndex: 1, backgroundColor: COLORS.floating },
+  bottom: { flex: 1, justifyContent: 'flex-end', gap: 8, pointerEvents: 'box-none' },
+  bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, pointerEvents: 'box-none' },
+  legend: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
+  buttons: { gap: 8, pointerEvents: 'box-none' },
+  card: { maxWidth: 400 }
+})

@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useMemo } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectSettings, updateSettings } from '../../../store/settings'
+import { selectFilteredAircraft, selectSelectedHex, setSelectedHex } from '../../../store/traffic'
+import { commonStyles } from '../../../styles/commonStyles'
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext, useVisibleSelector } from '../../../ui'
+import { sortAircraft } from './sortAircraft'
+import { TrafficHeader } from './TrafficHeader'
+import { TrafficRow } from './TrafficRow'
+
+// Rows change order with every poll; following one of them would scroll the list by itself.
+const FIXED_SCROLL_POSITION = { disabled: true }
+const DRAW_DISTANCE = 120
+
+const getRowKey = (aircraft) => aircraft.hex
+
+/** The sortable table of live aircraft, used by the Traffic tab and beside the map. */
+export function TrafficTable() {
+  const dispatch = useDispatch()
+  const insets = useSafeAreaInsets()
+  const aircraftList = useVisibleSelector(selectFilteredAircraft)
+  const selectedHex = useVisibleSelector(selectSelectedHex)
+  const sort = useSelector((state) => selectSettings(state).trafficSort)
+  const rows = useMemo(() => sortAircraft(aircraftList, sort), [aircraftList, sort])
+
+  const selectAircraft = useCallback((hex) => dispatch(setSelectedHex(hex)), [dispatch])
+  const changeSort = useCallback(
+    (trafficSort) => dispatch(updateSettings({ trafficSort })),
+    [dispatch]
+  )
+  const renderRow = useCallback(
+    ({ item }) => (
+      <TrafficRow aircraft={item} isSelected={item.hex === selectedHex} onSelect={selectAircraft} />
+    ),
+    [selectedHex, selectAircraft]
+  )
+
+  return (
+    <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+      <View style={commonStyles.fill}>
+        <TrafficHeader sort={sort} onSortChange={changeSort} />
+        <FlashList
+          key={`${sort.column} ${sort.isDescending}`}
+          data={rows}
+          keyExtractor={getRowKey}
+          renderItem={renderRow}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
+        />
+      </View>
+    </MaxFontScaleContext>
+  )
+}
