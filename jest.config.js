@@ -14,6 +14,7 @@ const ES_MODULE_PACKAGES = [
   'internmap',
   'p-limit',
   'pbf',
+  'quick-lru',
   'react-error-boundary',
   'react-redux',
   'rettime',

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../../src/tools/time'
-import { THREE_AIRCRAFT } from './threeAircraft'
+import { createTrafficSource } from './createTrafficSource'
+import { RECEIVER_POSITION } from './receiverSite'
 
 export const AIRCRAFT_PATH = '/data/aircraft.json'
 const RECEIVER_INFO_PATH = '/data/receiver.json'
@@ -15,7 +16,7 @@ const DEFAULT_BEHAVIOR = {
   // `{ status, body }` to serve in place of the document.
   response: null,
   // The `{ lat, lon }` of receiver.json.
-  position: { lat: 33.96, lon: -118.35 },
+  position: RECEIVER_POSITION,
   delayMs: 0,
   // The first aircraft with a position squawks 7700.
   hasEmergency: false,
@@ -30,14 +31,15 @@ function pickSpecificationFields(row) {
 
 /**
  * What a mock receiver answers, without a transport. `dialect` is 'readsb' or 'specification',
- * `listTraffic()` returns simulated readsb rows, and the other options are initial behaviour.
+ * `receiverIndex` selects the simulated antenna, and the other options are initial behaviour.
  */
 export function createMockReceiver({
   clock,
   dialect = 'readsb',
-  listTraffic = () => THREE_AIRCRAFT,
+  receiverIndex = 0,
   ...initialBehavior
 }) {
+  const listTraffic = createTrafficSource(receiverIndex)
   let behavior = DEFAULT_BEHAVIOR
   let recordingStartedAt = null
   let frozenText = null
@@ -70,13 +72,13 @@ export function createMockReceiver({
     return { ...document, now: nowMs / SECOND_MS, aircraft: applyEmergency(document.aircraft) }
   }
 
-  function getDocument() {
+  async function getDocument() {
     const nowMs = clock.getNowMs()
     if (behavior.recording) return getRecordedDocument(nowMs)
 
     const now = nowMs / SECOND_MS
     const formatRow = dialect === 'readsb' ? (row) => row : pickSpecificationFields
-    const aircraft = applyEmergency(behavior.aircraft ?? listTraffic().map(formatRow))
+    const aircraft = applyEmergency(behavior.aircraft ?? (await listTraffic(nowMs)).map(formatRow))
     // Without a counter every document is new data, so a frozen receiver needs one to turn stale.
     if (dialect !== 'readsb' && !behavior.isFrozen) return { now, aircraft }
 
@@ -86,9 +88,9 @@ export function createMockReceiver({
     return { now, messages: messageCount, aircraft }
   }
 
-  function getAircraftResponse() {
+  async function getAircraftResponse() {
     if (behavior.response) return { status: 200, body: '', ...behavior.response }
-    const body = frozenText ?? JSON.stringify(getDocument())
+    const body = frozenText ?? JSON.stringify(await getDocument())
     if (behavior.isFrozen) frozenText = body
     return { status: 200, body }
   }

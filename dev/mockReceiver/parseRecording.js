@@ -1,10 +1,8 @@
-import { gunzipSync } from 'node:zlib'
+import { splitRecording } from '../replay/splitRecording'
 
-/** Splits a recording (JSON Lines or one `.json` document, optionally gzip) into its documents. */
+/** The `recording` behaviour of a mock receiver for the file `name` with the content `bytes`. */
 export function parseRecording(name, bytes) {
-  const text = (name.endsWith('.gz') ? gunzipSync(bytes) : bytes).toString()
-  const lines = /\.json(\.gz)?$/.test(name) ? [text] : text.split('\n')
-  const documents = lines.filter((line) => line.trim() !== '')
+  const documents = splitRecording(name, bytes)
   if (!/^\s*[[{]/.test(documents[0] ?? '')) throw new Error(`${name} holds no JSON document`)
   return { name, documents }
 }

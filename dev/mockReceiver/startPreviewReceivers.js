@@ -18,7 +18,12 @@ async function startOnAvailablePort(options) {
 export function startPreviewReceivers({ ports = [0, 0], recordings = [] } = {}) {
   return Promise.all(
     PREVIEW_RECEIVERS.map(async ({ name, dialect }, index) => {
-      const options = { dialect, port: ports[index], recording: recordings[index] ?? null }
+      const options = {
+        dialect,
+        receiverIndex: index,
+        port: ports[index],
+        recording: recordings[index] ?? null
+      }
       return { name, dialect, ...(await startOnAvailablePort(options)) }
     })
   )

@@ -32,7 +32,7 @@ export function createMockNetwork(device, clock) {
       port = FIRST_PORT + receiverCount,
       ...options
     } = {}) {
-      const mock = createMockReceiver({ clock, ...options })
+      const mock = createMockReceiver({ clock, receiverIndex: receiverCount, ...options })
       const record = createReceiverRecord(receiverCount++, { name, host, port })
       const address = `${host}:${port}`
       server.use(createMswHandler(address, mock))

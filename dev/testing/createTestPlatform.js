@@ -6,7 +6,7 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 import { cleanup } from '@testing-library/react-native'
 
 import { version } from '../../package.json'
-import { OUTPUT_DIRECTORY as REFERENCE_DIRECTORY } from '../../scripts/reference/paths'
+import { REFERENCE_PATH } from '../mockReceiver/createTrafficSource'
 import { createNodeDatabase } from '../node/createNodeDatabase'
 import { createNodeFiles } from '../node/createNodeFiles'
 import { createDeviceStore } from '../preview/device/createDeviceStore'
@@ -42,13 +42,6 @@ function createSettingsStorage() {
   }
 }
 
-/** The Node database, whose writes fail while the device's `isDiskFull` is set. */
-function createDatabase(device, directory) {
-  const referencePath = path.join(REFERENCE_DIRECTORY, 'reference.sqlite')
-  const database = createNodeDatabase({ directory, referencePath })
-  return simulateFullDisk(database, device)
-}
-
 /**
  * A `platform` for one Jest test, on real SQLite files, a simulated clock and mock receivers.
  * `deviceState` overrides keys of the device store. Everything is released after the test.
@@ -62,6 +55,10 @@ export function createTestPlatform(deviceState = {}) {
 
   const { fetch, close, ...networkControls } = createMockNetwork(device, clock)
   const { mapMessages, ...views } = createRecordingViews()
+  const database = createNodeDatabase({
+    directory: databaseDirectory,
+    referencePath: REFERENCE_PATH
+  })
   const getPickedPath = jest.fn(() => null)
   const files = createNodeFiles({ databaseDirectory, outputDirectory: directory, getPickedPath })
 
@@ -76,7 +73,7 @@ export function createTestPlatform(deviceState = {}) {
       ...views,
       appVersion: version,
       clock,
-      database: createDatabase(device, databaseDirectory),
+      database: simulateFullDisk(database, device),
       fetch,
       files,
       locale: { getLanguageTag: () => 'en-US', uses24HourClock: () => true },

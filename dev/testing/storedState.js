@@ -1,7 +1,7 @@
 import { RECEIVER_DEFAULTS } from '../../src/receivers'
+import { RECEIVER_SITE } from '../mockReceiver/receiverSite'
 
-/** A Home under the approach to Los Angeles, where the mock receivers' traffic flies. */
-export const TEST_HOME = { lat: 33.9617, lon: -118.3531, elevationFt: 120 }
+export const TEST_HOME = RECEIVER_SITE
 
 const RECEIVER_NAMES = ['Rooftop', 'Garage']
 

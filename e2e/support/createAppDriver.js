@@ -69,8 +69,9 @@ export function createAppDriver(page, defaultDeviceState = {}) {
 
     /** Starts a mock receiver on an ephemeral port. The app sees it at `host` and `port`. */
     async startReceiver({ name, host, port, ...options } = {}) {
-      const mock = await startMockReceiver({ clock, ...options })
-      const record = createReceiverRecord(mockReceivers.length, {
+      const receiverIndex = mockReceivers.length
+      const mock = await startMockReceiver({ clock, receiverIndex, ...options })
+      const record = createReceiverRecord(receiverIndex, {
         name,
         host: host ?? mock.host,
         port: port ?? mock.port

@@ -1,3 +1,5 @@
+import { RECEIVER_POSITION } from '../../mockReceiver/receiverSite'
+
 const STORAGE_KEY = 'preview:device'
 
 const DEFAULT_STATE = {
@@ -12,7 +14,7 @@ const DEFAULT_STATE = {
   isDiskFull: false,
   // 'granted', 'denied' or 'unavailable'
   locationPermission: 'granted',
-  position: { lat: 33.9617, lon: -118.3531 },
+  position: RECEIVER_POSITION,
   // 'granted', 'denied' or 'undetermined'
   notificationPermission: 'undetermined',
   // The permission that results when the app prompts for it.
