@@ -26,7 +26,8 @@ export function createCamera({ map, scene, isAnimated, onGestureEnd }) {
   let followedHex = null
   let hasView = false
   let hasInput = false
-  let isMoving = false
+  let motion = null
+  let destination = null
 
   for (const type of ['pointerdown', 'wheel', 'keydown']) {
     map
@@ -34,15 +35,16 @@ export function createCamera({ map, scene, isAnimated, onGestureEnd }) {
       .addEventListener(type, () => (hasInput = true), { capture: true, passive: true })
   }
   map.on('movestart', () => {
-    isMoving = true
+    motion = hasInput ? 'gesture' : 'animation'
     if (!hasInput) return
     automaticView = null
     followedHex = null
   })
   map.on('moveend', () => {
-    const isGestureEnd = isMoving && hasInput
-    isMoving = false
-    if (isGestureEnd) onGestureEnd({ ...getFocus(), zoom: map.getZoom() })
+    if (motion === 'gesture') onGestureEnd({ ...getFocus(), zoom: map.getZoom() })
+    // The layout may have changed during the animation.
+    if (motion === 'animation') setTimeout(update)
+    motion = null
   })
 
   function getViewport() {
@@ -77,6 +79,7 @@ export function createCamera({ map, scene, isAnimated, onGestureEnd }) {
     const animate = hasView && isAnimated() && map.getBounds().pad(1).contains(target)
     hasInput = false
     hasView = true
+    destination = { target, zoom }
     if (animate && zoom !== map.getZoom())
       map.flyTo(target, zoom, { duration: ANIMATION_DURATION_SEC })
     else map.setView(target, zoom, { animate, duration: ANIMATION_DURATION_SEC })
@@ -96,7 +99,7 @@ export function createCamera({ map, scene, isAnimated, onGestureEnd }) {
 
   function revealSelection(area) {
     const aircraft = scene.traffic.getAircraft(followedHex)
-    const hasRoom = area.bottom - area.top > 2 * SELECTION_MARGIN_PX
+    const hasRoom = isInsideBox(getBoxCenter(area), area, SELECTION_MARGIN_PX + 1)
     if (!aircraft || !hasRoom) return
     const center = scene.traffic.getMotion(aircraft, performance.now())
     if (isInsideBox(getViewport().toScreen(center), area, SELECTION_MARGIN_PX)) return
@@ -112,14 +115,23 @@ export function createCamera({ map, scene, isAnimated, onGestureEnd }) {
       setView({ center: projectToWorld(requestedView), zoom })
       requestedView = null
     }
+    if (hasView && followedHex !== null) automaticView = null
     if (automaticView) updateAutomaticView(getArea())
-    if (followedHex !== null) automaticView = null
-    if (!isMoving) revealSelection(getArea())
+    if (motion === null) revealSelection(getArea())
+  }
+
+  /** Adopts the size of the window and keeps the centre. */
+  function resize() {
+    // A running animation would continue towards a pixel of the old size.
+    if (motion === 'animation')
+      map.setView(destination.target, destination.zoom, { animate: false })
+    map.invalidateSize()
   }
 
   return {
     getViewport,
     update,
+    resize,
     hasView: () => hasView,
     follow(hex) {
       followedHex = hex

@@ -86,7 +86,7 @@ export function createMapPage(sendMessage) {
     sendMessage(PAGE_MESSAGE.tap, { hex: renderer.findHexAt(containerPoint) })
   })
   window.addEventListener('resize', () => {
-    map.invalidateSize()
+    camera.resize()
     updateCamera()
   })
 

@@ -12,9 +12,11 @@ const MIN_GROUND_LABEL_ZOOM = 11
 const SCREEN_AREA_PER_LABEL_PX = 7000
 
 // The directions from the icon in which a label is tried, in order of preference.
+const RIGHT_ANCHOR = { x: 1, y: 0, align: 'left' }
+const LEFT_ANCHOR = { x: -1, y: 0, align: 'right' }
 const ANCHORS = [
-  { x: 1, y: 0, align: 'left' },
-  { x: -1, y: 0, align: 'right' },
+  RIGHT_ANCHOR,
+  LEFT_ANCHOR,
   { x: 0, y: -1, align: 'center' },
   { x: 0, y: 1, align: 'center' },
   { x: 1, y: -0.6, align: 'left' },
@@ -24,8 +26,9 @@ const ANCHORS = [
 ]
 
 /**
- * Finds a free box in `grid` for as many labels as fit, and returns `{ icon, detail, anchor, box }`
- * for each. Highlighted aircraft go first and are always labelled. Then come those in
+ * Reserves a free box in `grid` for as many labels as fit, and returns
+ * `{ icon, detail, anchor, box, isOverlapping }` for each. Highlighted aircraft go first, and a
+ * selected or emergency one is labelled even where it overlaps. Then come those in
  * `previousAnchors`, a Map from hex to anchor, so that labels do not jump between frames.
  */
 export function layOutLabels({ icons, viewport, grid, formatter, previousAnchors }) {
@@ -38,13 +41,13 @@ export function layOutLabels({ icons, viewport, grid, formatter, previousAnchors
     const size = measureLabel(icon, detail)
     const isFree = (candidate) => grid.isFree(getLabelBox(icon, size, candidate))
     const previousAnchor = previousAnchors.get(report.hex)
-    let anchor = previousAnchor && isFree(previousAnchor) ? previousAnchor : ANCHORS.find(isFree)
-    if (icon.isSelected || report.isEmergency)
-      anchor ??= ANCHORS[icon.x < viewport.width / 2 ? 0 : 1]
-    if (!anchor) continue
+    const freeAnchor =
+      previousAnchor && isFree(previousAnchor) ? previousAnchor : ANCHORS.find(isFree)
+    if (!freeAnchor && !icon.isSelected && !report.isEmergency) continue
+    const anchor = freeAnchor ?? (icon.x < viewport.width / 2 ? RIGHT_ANCHOR : LEFT_ANCHOR)
     const box = getLabelBox(icon, size, anchor)
     grid.reserve(box)
-    labels.push({ icon, detail, anchor, box })
+    labels.push({ icon, detail, anchor, box, isOverlapping: !freeAnchor })
   }
   return labels
 }

@@ -42,7 +42,8 @@ body {
   position: absolute;
   margin: 0 0 4px 20px;
   color: var(--attribution);
-  font: 9px/12px var(--font);
+  font: 8.5px/12px var(--font);
+  opacity: 0.85;
   text-shadow: 0 0 3px var(--water);
   white-space: nowrap;
   pointer-events: none;

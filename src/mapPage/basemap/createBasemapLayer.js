@@ -42,6 +42,8 @@ export function createBasemapLayer() {
   const BasemapLayer = L.GridLayer.extend({ createTile })
   const layer = new BasemapLayer({ updateWhenIdle: false, updateInterval: 100, keepBuffer: 1 })
   layer.on('tileunload', ({ tile }) => {
+    // iOS limits the memory of all canvases, including those that await garbage collection.
+    if (tile.firstChild) tile.firstChild.width = 0
     placesByElement.delete(tile)
     cachedPlaces = null
   })

@@ -9,8 +9,9 @@ const LAYER_STYLES = [
   { layer: 'land', fill: MAP_COLORS.land },
   { layer: 'urbanAreas', fill: MAP_COLORS.urban, isOnLand: true },
   { layer: 'rivers', stroke: MAP_COLORS.river, getWidth: (zoom) => zoom / 8, isOnLand: true },
+  { layer: 'lakes', stroke: MAP_COLORS.coast, getWidth: () => 1, isOnLand: true },
+  { layer: 'land', stroke: MAP_COLORS.coast, getWidth: () => 0.8 },
   { layer: 'lakes', fill: MAP_COLORS.water },
-  { layer: 'lakes', stroke: MAP_COLORS.coast, getWidth: () => 0.5 },
   { layer: 'roads', stroke: MAP_COLORS.road, getWidth: (zoom) => zoom / 12, isOnLand: true },
   {
     layer: 'motorways',
@@ -18,10 +19,14 @@ const LAYER_STYLES = [
     getWidth: (zoom) => (zoom - 3) / 5,
     isOnLand: true
   },
-  { layer: 'stateBorders', stroke: MAP_COLORS.stateBorder, getWidth: () => 0.7, isOnLand: true },
+  {
+    layer: 'stateBorders',
+    stroke: MAP_COLORS.stateBorder,
+    getWidth: (zoom) => zoom / 10,
+    isOnLand: true
+  },
   { layer: 'countryBorders', stroke: MAP_COLORS.countryBorder, getWidth: () => 1, isOnLand: true },
   { layer: 'disputedBorders', stroke: MAP_COLORS.countryBorder, getWidth: () => 1, dash: [3, 4] },
-  { layer: 'land', stroke: MAP_COLORS.coast, getWidth: () => 0.8 },
   { layer: 'runways', stroke: MAP_COLORS.runway, getWidth: (zoom) => Math.max(1, (zoom - 5) / 2.5) }
 ]
 

@@ -32,6 +32,9 @@ export function createForegroundPainter() {
     }
     for (const icon of icons)
       grid.reserve(createCenteredBox(icon, 2 * ICON_CLEARANCE * icon.radius))
+    for (const point of selectedIcon?.aircraft.trail ?? []) {
+      grid.reserve(createCenteredBox(viewport.toScreen(point), 0))
+    }
     const { formatter } = scene
     const labels = layOutLabels({ icons, viewport, grid, formatter, previousAnchors })
     previousAnchors = new Map(labels.map(({ icon, anchor }) => [icon.aircraft.report.hex, anchor]))

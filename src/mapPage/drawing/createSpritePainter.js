@@ -1,19 +1,28 @@
-import QuickLRU from 'quick-lru'
-
 import { SILHOUETTE_PATHS, SILHOUETTE_VIEW_BOX_SIZE } from '../../styles/silhouettes'
 import { RADIANS_PER_DEGREE } from '../../tools/geo'
 import { HALO_COLOR } from './primitives'
 
 const ROTATION_STEP_DEG = 5
 const OUTLINE_WIDTH_PX = 1
-const MAX_SPRITE_COUNT = 2500
+// 64 MB at four bytes a pixel. A full cache is emptied, and refills with the sprites in use.
+const MAX_CACHED_PIXEL_COUNT = 16e6
 
 /**
  * Returns `drawSprite(context, point, { silhouette, size, color, trackDeg })`. It copies a cached,
  * already rotated bitmap to whole device pixels, which is several times faster than rotating it.
  */
 export function createSpritePainter() {
-  const sprites = new QuickLRU({ maxSize: MAX_SPRITE_COUNT })
+  const sprites = new Map()
+  let cachedPixelCount = 0
+
+  function cacheSprite(key, sprite) {
+    if (cachedPixelCount > MAX_CACHED_PIXEL_COUNT) {
+      sprites.clear()
+      cachedPixelCount = 0
+    }
+    sprites.set(key, sprite)
+    cachedPixelCount += sprite.side ** 2
+  }
 
   return function drawSprite(context, point, { silhouette, size, color, trackDeg }) {
     const pixelRatio = devicePixelRatio
@@ -23,7 +32,7 @@ export function createSpritePainter() {
     let sprite = sprites.get(key)
     if (!sprite) {
       sprite = createSprite({ silhouette, size, color, rotationDeg, pixelRatio })
-      sprites.set(key, sprite)
+      cacheSprite(key, sprite)
     }
     const { canvas, side } = sprite
     context.drawImage(

@@ -1,11 +1,15 @@
 import { COLORS } from '../../styles/tokens'
 import { LABEL_LINE_HEIGHT_PX } from '../layOutLabels'
-import { TEXT_FONTS, drawHaloText, drawRoundedBox, setTextStyle } from './primitives'
+import { HALO_COLOR, TEXT_FONTS, drawHaloText, drawRoundedBox, setTextStyle } from './primitives'
 
 const SELECTED_CORNER_RADIUS_PX = 8
+const BACKDROP_PAINT = { fill: COLORS.background, stroke: HALO_COLOR, width: 5 }
 
 /** Draws the results of `layOutLabels` for unselected aircraft, one font at a time. */
 export function drawLabels(context, labels) {
+  for (const { box, isOverlapping } of labels) {
+    if (isOverlapping) drawRoundedBox(context, box, 2, BACKDROP_PAINT)
+  }
   setTextStyle(context, TEXT_FONTS.name)
   for (const label of labels) {
     const { name, isEmergency } = label.icon.aircraft.report

@@ -62,9 +62,11 @@ export function drawRingLabels(context, { scene, viewport }) {
     if (radiusNm * pixelsPerNm < MIN_LABELLED_RADIUS_PX) return []
     const text = scene.formatter.formatDistance(radiusNm)
     const width = context.measureText(text).width + LABEL_HEIGHT_PX
+    const margin = (width - LABEL_HEIGHT_PX) / 2
+    const centerArea = { ...area, left: area.left + margin, right: area.right - margin }
     const center = bearingsDeg
       .map((bearingDeg) => viewport.toScreen(getRingPoint(home, bearingDeg, radiusNm)))
-      .find((point) => isInsideBox(point, area, width / 2))
+      .find((point) => isInsideBox(point, centerArea, LABEL_HEIGHT_PX / 2))
     if (!center) return []
     const box = createCenteredBox(center, width, LABEL_HEIGHT_PX)
     drawRoundedBox(context, box, LABEL_HEIGHT_PX / 2, LABEL_PAINT)

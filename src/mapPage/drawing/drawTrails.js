@@ -3,7 +3,7 @@ import { drawColoredPath } from './drawTrack'
 
 const VISIBLE_DURATION_MS = 150 * SECOND_MS
 const LINE_WIDTH_PX = 1.8
-const MAX_OPACITY = 0.6
+const MAX_OPACITY = 0.68
 const MIN_SEGMENT_LENGTH_PX = 6
 
 /** Draws the recent part of each unselected trail, fading with age. */
