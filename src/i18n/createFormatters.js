@@ -65,6 +65,34 @@ export function createFormatters({ t, clock, units, languageTag, uses24HourClock
     return unit ? `${text} ${unit}` : text
   }
 
+  /** A limit that the user set, without trailing zeros, such as `5 nm`. */
+  function formatThreshold(quantity, storedValue) {
+    const options = { maximumFractionDigits: quantity === 'distance' ? 2 : 0 }
+    const displayValue = convertToDisplayUnit(storedValue, quantity, units)
+    const text = formatWithIntl(Intl.NumberFormat, `threshold ${quantity}`, options, displayValue)
+    return `${text}\u00a0${getUnitSymbol(quantity, units)}`
+  }
+
+  /** The text of a number field: ASCII digits, no grouping and no trailing zeros. */
+  function formatEditableNumber(value, maxFractionDigitCount) {
+    const text = String(Number(value.toFixed(maxFractionDigitCount)))
+    return formatNumber(0.5, 1).includes(',') ? text.replace('.', ',') : text
+  }
+
+  /** For example `33.9900° N, 118.3000° W`. */
+  function formatPosition({ lat, lon }) {
+    const latitude = `${formatNumber(Math.abs(lat), 4)}° ${t(lat < 0 ? 'map.south' : 'map.north')}`
+    const longitude = `${formatNumber(Math.abs(lon), 4)}° ${t(lon < 0 ? 'map.west' : 'map.east')}`
+    return `${latitude}, ${longitude}`
+  }
+
+  function formatFileSize(sizeBytes) {
+    const sizeMb = sizeBytes / 1e6
+    return sizeMb < 1000
+      ? t('common.megabytes', { size: formatNumber(sizeMb, 1) })
+      : t('common.gigabytes', { size: formatNumber(sizeMb / 1000, 1) })
+  }
+
   function formatDegrees(angleDeg) {
     if (angleDeg === null) return MISSING_VALUE
     return `${String(Math.round(angleDeg) % 360).padStart(3, '0')}°`
@@ -136,8 +164,12 @@ export function createFormatters({ t, clock, units, languageTag, uses24HourClock
     formatDayAndTime,
     formatDegrees,
     formatDuration,
+    formatEditableNumber,
+    formatFileSize,
     formatMeasurement,
     formatNumber,
+    formatPosition,
+    formatThreshold,
     formatTime,
     formatWithUnit
   }

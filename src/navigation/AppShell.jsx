@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native'
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
@@ -10,6 +10,7 @@ import { BannerFrame } from './components/BannerFrame'
 import { LogbookProblemDialog } from './components/LogbookProblemDialog'
 import { ToastHost } from './components/ToastHost'
 import { RootStack } from './RootStack'
+import { useAlertNavigation } from './useAlertNavigation'
 
 /** The only caller of `setKeepAwake`, because the native module does not count references. */
 function useDisplayMode() {
@@ -28,11 +29,13 @@ function useDisplayMode() {
 
 /** The navigator and everything that shows over or above every screen. */
 export function AppShell() {
+  const navigationRef = useNavigationContainerRef()
+  useAlertNavigation(navigationRef)
   useDisplayMode()
   return (
     <>
       <BannerFrame>
-        <NavigationContainer theme={navigationTheme}>
+        <NavigationContainer ref={navigationRef} theme={navigationTheme}>
           <RootStack />
         </NavigationContainer>
       </BannerFrame>

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit'
 import { shallowEqual } from 'react-redux'
 
-import { archiveLogbook, deleteDemoLogbook } from '../logbook'
+import { archiveLogbook, cancelRestore, deleteDemoLogbook, openLogbook } from '../logbook'
 import { openReference } from '../reference'
 import { selectHome, selectIsDemo } from '../store/settings'
 import { clearTraffic } from '../store/traffic'
@@ -100,6 +100,8 @@ export function createSession({ platform, store, persistor, i18n }) {
       referencePromise = loadReference(database)
       unsubscribers = [observeDevice({ platform, store, persistor }), store.subscribe(followMode)]
       followMode()
+      // Removes a backup that was staged when the app was killed. A failure only wastes storage.
+      runExclusively(() => cancelRestore(database)).catch(() => {})
     },
 
     stop() {
@@ -114,6 +116,15 @@ export function createSession({ platform, store, persistor, i18n }) {
     /** Renames a logbook that cannot be opened and starts a new one. Resolves to its new file name. */
     archiveLogbook: () =>
       runWhileClosed(() => archiveLogbook({ database, clock, demo: mode.isDemo })),
+
+    /** Resolves to `read(logbook)` for the real logbook, also in demo mode. Rejects when it cannot be opened. */
+    readRealLogbook: (read) =>
+      runExclusively(async () => {
+        if (services.logbook && !services.isDemo) return read(services.logbook)
+        const { kind, logbook } = await openLogbook({ database, clock, demo: false })
+        if (!logbook) throw new Error(`openLogbook returned ${kind}`)
+        return read(logbook).finally(() => logbook.close())
+      }),
 
     /** Call after turning demo mode off. */
     deleteDemoRecords: () => runExclusively(() => deleteDemoLogbook(database))

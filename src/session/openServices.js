@@ -6,6 +6,7 @@ import { selectActiveReceivers } from '../store/receivers'
 import { selectHome, selectSettings } from '../store/settings'
 import { selectIsAppActive, updateStatus } from '../store/status'
 import { publishAircraft, publishReceiverStatuses } from '../store/traffic'
+import { applyRestoredSettings } from './applyRestoredSettings'
 import { deliverAlerts } from './deliverAlerts'
 import { observeStore } from './observeStore'
 import { scheduleRetention } from './scheduleRetention'
@@ -27,6 +28,7 @@ function selectPipelineConfiguration(state) {
 export async function openServices({
   platform,
   store,
+  persistor,
   i18n,
   isDemo,
   demoHome,
@@ -35,12 +37,20 @@ export async function openServices({
   onCorruption
 }) {
   const { clock, database } = platform
-  const { kind, logbook = null } = await openLogbook({
+  const {
+    kind,
+    logbook = null,
+    restoredSettings
+  } = await openLogbook({
     database,
     clock,
     demo: isDemo,
     onCorruption
   })
+  if (restoredSettings) {
+    // After a storage error the settings stay pending, and the next opening applies them again.
+    await applyRestoredSettings({ platform, store, persistor }, restoredSettings).catch(() => {})
+  }
   const demo = isDemo
     ? await createDemo({ reference: bundledReference, home: demoHome, clock })
     : null
@@ -68,7 +78,9 @@ export async function openServices({
   ]
   const retention = logbook && scheduleRetention({ clock, logbook, store })
   const history =
-    logbook && demo?.writeHistory({ logbook, settings: selectSettings(store.getState()) })
+    logbook && isCurrent()
+      ? demo?.writeHistory({ logbook, settings: selectSettings(store.getState()) })
+      : null
 
   return {
     isDemo,

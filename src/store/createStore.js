@@ -1,5 +1,5 @@
 import { combineReducers, configureStore, createAction } from '@reduxjs/toolkit'
-import { persistReducer, persistStore } from 'redux-persist'
+import { getStoredState, persistReducer, persistStore } from 'redux-persist'
 
 import { alertsReducer } from './alerts'
 import { receiversReducer } from './receivers'
@@ -9,6 +9,7 @@ import { trafficReducer } from './traffic'
 
 export const SETTINGS_FORMAT_VERSION = 1
 
+const STORAGE_KEY = 'root'
 const STORED_SLICE_NAMES = ['settings', 'receivers', 'alerts']
 
 /** Replaces the stored slices with those of the payload, as restoring a backup does. */
@@ -16,6 +17,12 @@ export const replaceStoredState = createAction('replaceStoredState')
 
 export function selectStoredState(state) {
   return Object.fromEntries(STORED_SLICE_NAMES.map((name) => [name, state[name]]))
+}
+
+/** Whether `storage` holds the stored slices of `state`. `persistor.flush` also resolves after a failed write. */
+export async function isStatePersisted(state, storage) {
+  const storedState = (await getStoredState({ key: STORAGE_KEY, storage })) ?? {}
+  return JSON.stringify(selectStoredState(storedState)) === JSON.stringify(selectStoredState(state))
 }
 
 const reduceSlices = combineReducers({
@@ -55,7 +62,7 @@ export function createStore({ platform, onWriteFailure }) {
     new Promise((resolve) => settingsStorage.getItem(key).then(resolve, settleLoad.reject))
 
   const persistConfig = {
-    key: 'root',
+    key: STORAGE_KEY,
     version: SETTINGS_FORMAT_VERSION,
     storage: { getItem: readItem, setItem: (key, text) => settingsStorage.setItem(key, text) },
     timeout: 0,

@@ -1,1 +1,2 @@
+export * from './backupSettings'
 export * from './createStore'

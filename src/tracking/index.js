@@ -1,5 +1,5 @@
 export { ALERT_RULE_KINDS, matchesAlertRule, OVERHEAD_LEAD_MS } from './alertRules'
-export { getTrails, STALE_TIMEOUT_MS, TRAIL_DURATION_MS } from './contacts'
+export { getTrails, REMOVAL_TIMEOUT_MS, STALE_TIMEOUT_MS, TRAIL_DURATION_MS } from './contacts'
 export { COVERAGE_SECTOR_COUNT, getCoverageSectorIndex } from './coverage'
 export { isTemporaryAddress, normalizeIdentifier } from './identity'
 export { listLiveAircraft } from './liveAircraft'

@@ -16,7 +16,8 @@ export function DiscardGuard({ hasChanges }) {
   const [blockedAction, setBlockedAction] = useState(null)
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action)
+    // An action without a source comes from outside the screen, as from a pressed notification.
+    if (BACK_ACTION_TYPES.includes(action.type) || !action.source) setBlockedAction(action)
     else navigation.dispatch(action)
   })
 

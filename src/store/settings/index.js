@@ -1,2 +1,3 @@
+export * from './actions/setHomePosition'
 export * from './selectors'
 export * from './settingsSlice'

@@ -1,0 +1,23 @@
+import { useState } from 'react'
+
+import { usePlatform } from '../../session/PlatformContext'
+
+/**
+ * `locate` asks for the device's position and awaits `onPosition({ lat, lon })`. `failure` is
+ * `denied` or `unavailable` after a request that failed, and otherwise `null`.
+ */
+export function useDeviceLocation(onPosition) {
+  const { location } = usePlatform()
+  const [isLocating, setIsLocating] = useState(false)
+  const [failure, setFailure] = useState(null)
+
+  async function locate() {
+    setIsLocating(true)
+    const { kind, lat, lon } = await location.getCurrentPosition()
+    if (kind === 'ok') await onPosition({ lat, lon })
+    setFailure(kind === 'ok' ? null : kind)
+    setIsLocating(false)
+  }
+
+  return { locate, isLocating, failure }
+}
