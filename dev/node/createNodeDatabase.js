@@ -3,7 +3,8 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { Database } from 'node-sqlite3-wasm'
 
-const FILE_SUFFIXES = ['', '-wal', '-shm']
+// The main file is last, so that an interrupted removal leaves no log without its database.
+const FILE_SUFFIXES = ['-journal', '-wal', '']
 
 // node-sqlite3-wasm has no shared memory, so WAL needs an exclusive lock and a single connection.
 const PRAGMAS = `
@@ -77,12 +78,13 @@ export function createNodeDatabase({ directory, referencePath }) {
         .reduce((total, sizeBytes) => total + sizeBytes, 0),
 
     async remove(fileName) {
-      for (const suffix of listSuffixes(fileName).reverse()) fs.rmSync(getPath(fileName + suffix))
+      for (const suffix of listSuffixes(fileName)) fs.rmSync(getPath(fileName + suffix))
     },
 
     async rename(fromName, toName) {
       if (fs.existsSync(getPath(toName))) throw new Error(`toName "${toName}" already exists`)
-      for (const suffix of listSuffixes(fromName).reverse()) {
+      if (!fs.existsSync(getPath(fromName))) throw new Error(`fromName "${fromName}" is missing`)
+      for (const suffix of listSuffixes(fromName)) {
         fs.renameSync(getPath(fromName + suffix), getPath(toName + suffix))
       }
     },

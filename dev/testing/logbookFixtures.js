@@ -2,7 +2,7 @@ import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 
-import { openLogbook } from '../../src/logbook/index.js'
+import { createBackup, exportLogbookCsv, openLogbook } from '../../src/logbook/index.js'
 import { MINUTE_MS } from '../../src/tools/time.js'
 import { createNodeDatabase } from '../node/createNodeDatabase.js'
 import { createNodeFiles } from '../node/createNodeFiles.js'
@@ -111,4 +111,24 @@ export function setUpLogbook() {
   })
   afterEach(() => context.remove())
   return context
+}
+
+/** Resolves to the text of the CSV export. */
+export async function exportCsvText(logbook, options) {
+  let text = ''
+  await exportLogbookCsv({
+    logbook,
+    file: { append: async (chunk) => (text += chunk) },
+    units: 'imperial',
+    receiverNames: { rooftop: 'Rooftop' },
+    removedReceiverName: 'removed receiver',
+    ...options
+  })
+  return text
+}
+
+/** Resolves to the path of a new backup of `logbook`. */
+export async function saveBackup({ database, files, clock }, logbook, settings) {
+  await createBackup({ database, files, clock, logbook, settings, onProgress: () => {} })
+  return files.sharedFiles.at(-1).path
 }

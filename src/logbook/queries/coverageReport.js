@@ -1,3 +1,4 @@
+import { COVERAGE_SECTOR_COUNT } from '../../tracking/index.js'
 import { loadSectorMaxima } from '../storage/coverage.js'
 import { listReceiverIds } from './flights.js'
 import { getRangeStartMs } from './localTime.js'
@@ -15,11 +16,10 @@ import { countHeardFlights } from './summaries.js'
  * @property {number} exclusiveFlightCount Flights that no other receiver heard.
  */
 
-const SECTOR_COUNT = 72
-const SECTOR_WIDTH_DEG = 360 / SECTOR_COUNT
+const SECTOR_WIDTH_DEG = 360 / COVERAGE_SECTOR_COUNT
 
 function buildOutline(maxima) {
-  const distancesNm = new Array(SECTOR_COUNT).fill(0)
+  const distancesNm = new Array(COVERAGE_SECTOR_COUNT).fill(0)
   if (maxima.length === 0) return { distancesNm, farthest: null, averageNm: null }
   for (const { sectorIndex, distanceNm } of maxima) distancesNm[sectorIndex] = distanceNm
   const distanceNm = Math.max(...distancesNm)

@@ -16,6 +16,25 @@ import { isCorruptionError } from '../storage/sql.js'
  * @property {?number} lastFlightAt
  */
 
+const SCRATCH_FILE_NAME = 'restore-schema.sqlite'
+
+async function describeSchema(connection) {
+  const rows = await connection.execute('SELECT type, name FROM sqlite_schema ORDER BY name')
+  return JSON.stringify(rows)
+}
+
+async function describeCurrentSchema(database) {
+  await database.remove(SCRATCH_FILE_NAME)
+  try {
+    return await withConnection(database, SCRATCH_FILE_NAME, async (connection) => {
+      await migrateDatabase(connection, 0)
+      return describeSchema(connection)
+    })
+  } finally {
+    await database.remove(SCRATCH_FILE_NAME)
+  }
+}
+
 async function hasIntactTables(connection, onProgress) {
   const tables = await connection.execute("SELECT name FROM sqlite_schema WHERE type = 'table'")
   for (const [index, { name }] of tables.entries()) {
@@ -29,7 +48,7 @@ async function hasIntactTables(connection, onProgress) {
   return true
 }
 
-async function readContents(connection, sizeBytes, onProgress) {
+async function readContents(connection, { sizeBytes, expectedSchema, onProgress }) {
   const format = await readFormat(connection)
   if (format.kind === 'newerVersion') return { kind: 'newerVersion' }
   if (format.kind !== 'supported') return { kind: 'foreign' }
@@ -42,6 +61,7 @@ async function readContents(connection, sizeBytes, onProgress) {
   if (!(await hasIntactTables(connection, onProgress))) return { kind: 'damaged' }
 
   await migrateDatabase(connection, format.version)
+  if ((await describeSchema(connection)) !== expectedSchema) return { kind: 'damaged' }
   const backup = await getMetadata(connection, 'backup')
   if (!backup) return { kind: 'foreign' }
   const { flightCount } = await getStorageInfo(connection)
@@ -54,9 +74,7 @@ async function readContents(connection, sizeBytes, onProgress) {
 
 function getFailureKind(error) {
   if (/not a database/i.test(error.message)) return 'foreign'
-  const isDamaged =
-    isCorruptionError(error) || error instanceof SyntaxError || /no such/i.test(error.message)
-  return isDamaged ? 'damaged' : 'unavailable'
+  return isCorruptionError(error) || error instanceof SyntaxError ? 'damaged' : 'unavailable'
 }
 
 /**
@@ -68,8 +86,9 @@ function getFailureKind(error) {
 export async function inspectBackup(database, fileName, onProgress) {
   try {
     const sizeBytes = await database.getSizeBytes(fileName)
+    const expectedSchema = await describeCurrentSchema(database)
     return await withConnection(database, fileName, (connection) =>
-      readContents(connection, sizeBytes, onProgress)
+      readContents(connection, { sizeBytes, expectedSchema, onProgress })
     )
   } catch (error) {
     return { kind: getFailureKind(error) }
