@@ -27,8 +27,11 @@ function listInputPaths() {
 
 async function readUpstreamTables({ download, sourceDirectory, cacheDirectory, sources }) {
   if (sourceDirectory) return sources.map((source) => readSource(source, sourceDirectory))
-  if (download) return Promise.all(sources.map((source) => downloadSource(source, cacheDirectory)))
-  return []
+  const tables = []
+  if (download) {
+    for (const source of sources) tables.push(await downloadSource(source, cacheDirectory))
+  }
+  return tables
 }
 
 /**

@@ -4,8 +4,9 @@ import { getBearingDeg, getDistanceNm, wrapDegrees } from '../tools/geo'
 const MAX_DETOUR_NM = 60
 const MAX_DETOUR_FRACTION = 0.2
 
-// Within this distance of an airport, departure and approach procedures lead in any direction.
+// In this volume around an airport, departure and approach procedures lead in any direction.
 const TERMINAL_AREA_NM = 50
+const MAX_TERMINAL_ALT_FT = 28000
 const MAX_TRACK_ERROR_DEG = 80
 
 // Beyond this distance from both airports an aircraft is at cruising altitude. Turboprops cruise
@@ -14,9 +15,10 @@ const CRUISE_DISTANCE_NM = 130
 const LONG_LEG_NM = 700
 const MIN_CRUISE_ALT_FT = { shortLeg: 10000, longLeg: 20000 }
 
-// No climb or descent is steeper than this, starting from the highest airports.
-const MAX_GRADIENT_FT_PER_NM = 500
-const MAX_AIRPORT_ELEVATION_FT = 15000
+// The highest altitude above an end of the leg, allowing for airports in the Andes, and its increase
+// with distance. Higher aircraft are only passing that airport.
+const MAX_OVERHEAD_ALT_FT = 25000
+const MAX_GRADIENT_FT_PER_NM = 400
 const GROUND_RANGE_NM = 5
 
 const CLIMB_RATE_FPM = 500
@@ -27,7 +29,7 @@ const MIN_COST_MARGIN = 0.1
 function isAltitudePlausible({ altFt = null, isOnGround }, airportDistanceNm, legNm) {
   if (isOnGround) return airportDistanceNm <= GROUND_RANGE_NM
   if (altFt === null) return true
-  if (altFt > MAX_AIRPORT_ELEVATION_FT + MAX_GRADIENT_FT_PER_NM * airportDistanceNm) return false
+  if (altFt > MAX_OVERHEAD_ALT_FT + MAX_GRADIENT_FT_PER_NM * airportDistanceNm) return false
   const minCruiseAltFt = MIN_CRUISE_ALT_FT[legNm > LONG_LEG_NM ? 'longLeg' : 'shortLeg']
   return airportDistanceNm <= CRUISE_DISTANCE_NM || altFt >= minCruiseAltFt
 }
@@ -49,7 +51,7 @@ function getLegCost({ origin, destination }, aircraft) {
 
   const trackErrorDeg = getTrackErrorDeg(aircraft, destination)
   const isOffTrack = trackErrorDeg > MAX_TRACK_ERROR_DEG
-  if (airportDistanceNm > TERMINAL_AREA_NM) {
+  if (airportDistanceNm > TERMINAL_AREA_NM || aircraft.altFt > MAX_TERMINAL_ALT_FT) {
     return isOffTrack ? Infinity : detour + trackErrorDeg / 180
   }
 
