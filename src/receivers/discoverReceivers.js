@@ -22,13 +22,14 @@ const READSB_ENDPOINT = { ...SCAN_ENDPOINT, feederName: 'tar1090' }
  * Scans the subnet of `networkState` for receivers, and calls
  * `onProgress({ checkedCount, hostCount, feeds })` at the start and after every change.
  *
- * Resolves to `{ kind }`: `finished`, `cancelled` (through `signal`), `noLocalNetwork`, or
- * `permissionDenied`. iOS reports a denied local network permission only by failing every
- * connection at once, whereas a real subnet always has absent hosts that time out.
+ * Resolves to `{ kind }`: `finished`, `cancelled` (through `signal`), `noLocalNetwork`, `noSubnet`
+ * (no IPv4 address) or `permissionDenied`. iOS reports a denied local network permission only by
+ * failing every connection at once, whereas a real subnet has absent hosts that time out.
  */
 export async function discoverReceivers({ fetch, clock, os, networkState, signal, onProgress }) {
+  if (!networkState.hasLocalNetwork) return { kind: 'noLocalNetwork' }
   const hosts = listSubnetHosts(networkState)
-  if (hosts.length === 0) return { kind: 'noLocalNetwork' }
+  if (hosts.length === 0) return { kind: 'noSubnet' }
 
   const requestOptions = { fetch, clock, signal }
   const scanOptions = { ...requestOptions, timeoutMs: SCAN_TIMEOUT_MS }

@@ -107,6 +107,11 @@ describe('requests', () => {
     const scan = await runScan({ networkState: { ...WIFI, hasLocalNetwork: false } })
     expect([scan.result.kind, scan.network.requests.length]).toEqual(['noLocalNetwork', 0])
   })
+
+  it('sends none on a local network without an IPv4 address', async () => {
+    const scan = await runScan({ networkState: { ...WIFI, ipAddress: null } })
+    expect([scan.result.kind, scan.network.requests.length]).toEqual(['noSubnet', 0])
+  })
 })
 
 describe('feeds', () => {

@@ -4,10 +4,10 @@ const LARGEST_SCAN_PREFIX_LENGTH = 24
 
 /**
  * The host addresses of the device's /24, or of its subnet where that is smaller, in ascending
- * order. Empty when the device has no IPv4 address on a local network.
+ * order. Empty when the device has no IPv4 address.
  */
-export function listSubnetHosts({ hasLocalNetwork, ipAddress, subnetMask }) {
-  if (!hasLocalNetwork || !ipaddr.IPv4.isValid(ipAddress ?? '')) return []
+export function listSubnetHosts({ ipAddress, subnetMask }) {
+  if (!ipaddr.IPv4.isValid(ipAddress ?? '')) return []
 
   const maskLength = ipaddr.IPv4.isValid(subnetMask ?? '')
     ? ipaddr.IPv4.parse(subnetMask).prefixLengthFromSubnetMask()

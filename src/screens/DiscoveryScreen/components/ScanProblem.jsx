@@ -7,6 +7,7 @@ import { AppButton, EmptyState } from '../../../ui'
 const PROBLEMS_BY_PHASE = {
   finished: { textKey: 'receivers.discovery.nothingFound', icon: 'radar', color: COLORS.primary },
   noLocalNetwork: { textKey: 'receivers.noNetwork', icon: 'wifi-off', color: COLORS.warning },
+  noSubnet: { textKey: 'receivers.discovery.noSubnet', icon: 'radar', color: COLORS.warning },
   permissionDenied: {
     textKey: 'receivers.discovery.permissionDenied',
     icon: 'wifi-lock',
