@@ -18,7 +18,7 @@ const DEFAULT_BEHAVIOR = {
   // The `{ lat, lon }` of receiver.json.
   position: RECEIVER_POSITION,
   delayMs: 0,
-  // The first aircraft with a position squawks 7700.
+  // The first aircraft squawks 7700. In simulated traffic, all receivers pick the same nearby one.
   hasEmergency: false,
   // One document repeats, as from a dead decoder behind a live web server.
   isFrozen: false,
@@ -39,11 +39,10 @@ export function createMockReceiver({
   receiverIndex = 0,
   ...initialBehavior
 }) {
-  const listTraffic = createTrafficSource(receiverIndex)
+  const getTraffic = createTrafficSource(receiverIndex)
   let behavior = DEFAULT_BEHAVIOR
   let recordingStartedAt = null
   let frozenText = null
-  let emergencyHex = null
   let requestCount = 0
   let messageCount = 0
   let countedAt = clock.getNowMs()
@@ -56,12 +55,17 @@ export function createMockReceiver({
     if (!behavior.isFrozen) frozenText = null
   }
 
-  function applyEmergency(rows) {
+  function applyEmergency(rows, getEmergencyHex = () => rows[0]?.hex) {
     if (!behavior.hasEmergency) return rows
-    if (!rows.some(({ hex }) => hex === emergencyHex)) {
-      emergencyHex = (rows.find(({ lat }) => lat !== undefined) ?? rows[0])?.hex
-    }
+    const emergencyHex = getEmergencyHex()
     return rows.map((row) => (row.hex === emergencyHex ? { ...row, squawk: '7700' } : row))
+  }
+
+  async function listRows(nowMs) {
+    if (behavior.aircraft) return applyEmergency(behavior.aircraft)
+    const { rows, getEmergencyHex } = await getTraffic(nowMs)
+    const formattedRows = dialect === 'readsb' ? rows : rows.map(pickSpecificationFields)
+    return applyEmergency(formattedRows, getEmergencyHex)
   }
 
   function getRecordedDocument(nowMs) {
@@ -77,8 +81,7 @@ export function createMockReceiver({
     if (behavior.recording) return getRecordedDocument(nowMs)
 
     const now = nowMs / SECOND_MS
-    const formatRow = dialect === 'readsb' ? (row) => row : pickSpecificationFields
-    const aircraft = applyEmergency(behavior.aircraft ?? (await listTraffic(nowMs)).map(formatRow))
+    const aircraft = await listRows(nowMs)
     // Without a counter every document is new data, so a frozen receiver needs one to turn stale.
     if (dialect !== 'readsb' && !behavior.isFrozen) return { now, aircraft }
 

@@ -4,10 +4,10 @@ import { act, render } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 
 import { App } from '../../src/App'
-import { SECOND_MS } from '../../src/tools/time'
 import { DEVICE_SIZES } from '../preview/device/deviceSizes'
 import { createTestPlatform } from './createTestPlatform'
 import { seedLogbook } from './seedLogbook'
+import { splitDuration } from './splitDuration'
 import { createStoredItems } from './storedState'
 
 const PERSIST_DELAY_MS = 50
@@ -61,9 +61,9 @@ export async function renderApp({
       }),
 
     /** Runs the simulated clock, and renders after each `stepMs`. */
-    async advanceClock(durationMs, stepMs = Math.max(SECOND_MS, durationMs / 30)) {
-      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= stepMs) {
-        await act(() => clock.advance(Math.min(stepMs, remainingMs)))
+    async advanceClock(durationMs, stepMs) {
+      for (const offsetMs of splitDuration(durationMs, stepMs)) {
+        await act(() => clock.advance(offsetMs))
       }
     },
 

@@ -1,9 +1,9 @@
 // Replaces the native halves of the UI libraries with the mocks that those libraries ship.
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default
-)
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaFrame: require('react-native').useWindowDimensions
+}))
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest')
 )

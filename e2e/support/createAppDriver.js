@@ -1,14 +1,20 @@
-import { setTimeout as delay } from 'node:timers/promises'
-
 import { startMockReceiver } from '../../dev/mockReceiver/startMockReceiver'
 import { DEVICE_SIZES } from '../../dev/preview/device/deviceSizes'
+import { splitDuration } from '../../dev/testing/splitDuration'
 import { createReceiverRecord, createStoredItems } from '../../dev/testing/storedState'
 import { systemClock } from '../../src/tools/systemClock'
-import { SECOND_MS } from '../../src/tools/time'
 import { createLogbookFiles } from './createLogbookFiles'
 
-const DEFAULT_STEP_COUNT = 30
-const RESPONSE_TIMEOUT_MS = 1000
+const IDLE_TIMEOUT_MS = 5000
+// A delayed receiver's request is expected to stay pending across a step of the clock.
+const DELAYED_IDLE_TIMEOUT_MS = 300
+
+/** Runs in the page. A step during a request would expire that request's timeout. */
+async function stepPageClock({ advanceClock, waitUntilIdle }, { offsetMs, timeoutMs }) {
+  await waitUntilIdle(timeoutMs)
+  await advanceClock(offsetMs)
+  await waitUntilIdle(timeoutMs)
+}
 
 /**
  * Opens the preview's app page in the Playwright `page` and controls its simulated device. The app
@@ -53,9 +59,13 @@ export function createAppDriver(page, defaultDeviceState = {}) {
     }
   }
 
-  function waitForResponses() {
-    const responses = evaluate((preview) => preview.waitForResponses().then(() => {}))
-    return Promise.race([responses, delay(RESPONSE_TIMEOUT_MS)])
+  async function advanceClock(durationMs, stepMs) {
+    const hasDelayedReceiver = mockReceivers.some((mock) => mock.getBehavior().delayMs > 0)
+    const timeoutMs = hasDelayedReceiver ? DELAYED_IDLE_TIMEOUT_MS : IDLE_TIMEOUT_MS
+    for (const offsetMs of splitDuration(durationMs, stepMs)) {
+      clockOffsetMs += offsetMs
+      await evaluate(stepPageClock, { offsetMs, timeoutMs })
+    }
   }
 
   return {
@@ -105,15 +115,7 @@ export function createAppDriver(page, defaultDeviceState = {}) {
     },
 
     /** Moves the clocks of the app and the mock receivers ahead, with a poll after each step. */
-    async advanceClock(durationMs, stepMs = Math.max(SECOND_MS, durationMs / DEFAULT_STEP_COUNT)) {
-      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= stepMs) {
-        const offsetMs = Math.ceil(Math.min(stepMs, remainingMs))
-        await waitForResponses()
-        clockOffsetMs += offsetMs
-        await evaluate((preview, offsetMs) => preview.advanceClock(offsetMs), offsetMs)
-      }
-      await waitForResponses()
-    },
+    advanceClock,
 
     /** Resolves to the rows of `sql`, or to null when the database file does not exist. */
     queryDatabase: (fileName, sql) =>

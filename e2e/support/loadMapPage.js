@@ -7,6 +7,8 @@ import { APP_MESSAGE, encodeMessage } from '../../src/mapPage/messages'
 
 // The target on which react-native-webview dispatches the app's messages.
 const MESSAGE_TARGETS = { android: 'document', ios: 'window' }
+const NEXT_FRAME_EXPRESSION =
+  'new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))'
 
 const DEFAULT_OPTIONS = {
   home: null,
@@ -34,14 +36,15 @@ export async function loadMapPage(page, { os = 'android', directory = MAP_PAGE_D
   await page.addInitScript('window.ReactNativeWebView = { postMessage: postMessageToApp }')
   await page.goto(pathToFileURL(join(directory, 'index.html')).href)
   await ready
+  const session = await page.context().newCDPSession(page)
 
   /** Delivers `text` as a script, as the WebView does, and resolves after the next frame. */
   async function send(text) {
     const event = `new MessageEvent('message', { data: ${JSON.stringify(text)} })`
-    await page.evaluate(
-      `${MESSAGE_TARGETS[os]}.dispatchEvent(${event});
-      new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))`
-    )
+    await session.send('Runtime.evaluate', {
+      expression: `${MESSAGE_TARGETS[os]}.dispatchEvent(${event}); ${NEXT_FRAME_EXPRESSION}`,
+      awaitPromise: true
+    })
   }
 
   function sendOptions(options) {

@@ -19,9 +19,10 @@ function recordCanvasCalls() {
     this.canvas.frame.texts.push(text)
     fillText.call(this, text, x, y)
   }
-  prototype.drawImage = function (image, x, y, width, height) {
+  prototype.drawImage = function (...parameters) {
+    const [x, y, width, height] = parameters.slice(-4)
     this.canvas.frame.icons.push({ x: x + width / 2, y: y + height / 2 })
-    drawImage.call(this, image, x, y, width, height)
+    drawImage.apply(this, parameters)
   }
 }
 

@@ -11,7 +11,7 @@ function getTrafficSource({ aircraft, recordingName }) {
   return aircraft ? 'threeAircraft' : 'simulated'
 }
 
-function ReceiverSection({ receiver, onChange, onRecording }) {
+function ReceiverSection({ receiver, onChange, onEmergencyChange, onRecording }) {
   const fileInputRef = useRef(null)
   const bindSwitch = (key) => ({
     isOn: receiver[key],
@@ -50,7 +50,7 @@ function ReceiverSection({ receiver, onChange, onRecording }) {
         value={receiver.delayMs}
         onChange={(delayMs) => onChange({ delayMs: Number(delayMs) })}
       />
-      <Switch label="Squawk 7700" {...bindSwitch('hasEmergency')} />
+      <Switch label="Squawk 7700" isOn={receiver.hasEmergency} onChange={onEmergencyChange} />
       <Switch label="Stopped" {...bindSwitch('isStopped')} />
       <Switch label="Frozen" {...bindSwitch('isFrozen')} />
     </section>
@@ -76,6 +76,13 @@ export function MockReceiverControls() {
     sendRequest('/')
   }, [sendRequest])
 
+  // An aircraft has one squawk, whichever receiver hears it.
+  async function setEmergency(hasEmergency) {
+    for (const index of receivers.keys()) {
+      await sendRequest(`/${index}`, JSON.stringify({ hasEmergency }))
+    }
+  }
+
   return (
     <>
       {errorMessage && <p role="alert">{errorMessage}</p>}
@@ -84,6 +91,7 @@ export function MockReceiverControls() {
           key={receiver.address}
           receiver={receiver}
           onChange={(changes) => sendRequest(`/${index}`, JSON.stringify(changes))}
+          onEmergencyChange={setEmergency}
           onRecording={(file) =>
             sendRequest(`/${index}/recording?name=${encodeURIComponent(file.name)}`, file)
           }

@@ -1,6 +1,7 @@
 import { version } from '../../../package.json'
 import { DatePicker } from './DatePicker'
 import { MapWebView } from './MapWebView'
+import { createActivityTracker } from './createActivityTracker'
 import { createAdjustableClock } from './createAdjustableClock'
 import { createBrowserFiles } from './createBrowserFiles'
 import { createDeviceFetch } from './createDeviceFetch'
@@ -26,11 +27,12 @@ const locale = {
  * another tab holds the database.
  */
 export async function createBrowserPlatform(device) {
-  const storage = await startBrowserDatabase()
+  const { trackCalls, waitUntilIdle } = createActivityTracker()
+  const storage = await startBrowserDatabase(trackCalls)
   if (!storage) return null
 
   const { clock, advanceClock } = createAdjustableClock(device)
-  const { fetch, requestedUrls, waitForResponses } = createDeviceFetch(device, requestThroughProxy)
+  const { fetch, requestedUrls } = createDeviceFetch(device, trackCalls(requestThroughProxy))
 
   return {
     platform: {
@@ -45,6 +47,6 @@ export async function createBrowserPlatform(device) {
       DatePicker,
       MapWebView
     },
-    controls: { advanceClock, requestedUrls, waitForResponses, writeFile: storage.writeFile }
+    controls: { advanceClock, requestedUrls, waitUntilIdle, writeFile: storage.writeFile }
   }
 }

@@ -31,12 +31,6 @@ function isAbsentHost(hostname, addressMap) {
  */
 export function createDeviceFetch(device, sendRequest) {
   const requestedUrls = new Set()
-  const pendingResponses = new Set()
-
-  function trackResponse(responsePromise) {
-    pendingResponses.add(responsePromise)
-    return responsePromise.finally(() => pendingResponses.delete(responsePromise))
-  }
 
   async function fetchFromReceiver(urlText, { signal } = {}) {
     if (requestedUrls.size < MAX_RECORDED_URL_COUNT) requestedUrls.add(urlText)
@@ -45,7 +39,7 @@ export function createDeviceFetch(device, sendRequest) {
 
     const url = new URL(urlText)
     const targetUrl = mapAddress(url, addressMap)
-    const response = targetUrl && (await trackResponse(sendRequest(targetUrl, signal)))
+    const response = targetUrl && (await sendRequest(targetUrl, signal))
     if (response) return response
 
     // Loopback refuses at once on every address, whereas an absent host on a LAN times out.
@@ -53,9 +47,5 @@ export function createDeviceFetch(device, sendRequest) {
     throw createNetworkError()
   }
 
-  return {
-    fetch: fetchFromReceiver,
-    requestedUrls,
-    waitForResponses: () => Promise.allSettled(pendingResponses)
-  }
+  return { fetch: fetchFromReceiver, requestedUrls }
 }

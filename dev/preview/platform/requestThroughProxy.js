@@ -1,6 +1,6 @@
 import { PROXY_ERROR_HEADER, PROXY_PATH } from '../routes'
 
-/** Resolves to the response from `targetUrl`, or to null when the connection fails. */
+/** Resolves to the complete response from `targetUrl`, or to null when the connection fails. */
 export async function requestThroughProxy(targetUrl, signal) {
   const query = new URLSearchParams({ url: targetUrl })
   const response = await fetch(`${PROXY_PATH}?${query}`, { signal, cache: 'no-store' })
@@ -8,5 +8,9 @@ export async function requestThroughProxy(targetUrl, signal) {
   if (proxyError === 'refused') {
     console.warn(`The preview proxy refused ${targetUrl}. Use "npm run dev -- --receiver HOST".`)
   }
-  return proxyError ? null : response
+  if (proxyError) return null
+
+  const { ok, status, headers } = response
+  const body = await response.text()
+  return { ok, status, headers, text: async () => body }
 }
