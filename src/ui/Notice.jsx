@@ -28,7 +28,7 @@ export function Notice({ tone = 'raised', icon, title, message, detail, style, c
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 12, gap: 4 },
+  card: { paddingVertical: 12, gap: 8 },
   body: { flexDirection: 'row', gap: 12 },
   text: { flex: 1, justifyContent: 'center' },
   actions: { justifyContent: 'flex-end' }

@@ -2,14 +2,14 @@ import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { buildState } from '../../../dev/testing/storedState'
 import { MINUTE_MS, SECOND_MS } from '../../../src/tools/time'
 
-const LONG_NAME = 'Loft antenna behind the chimney, 1090 MHz'.slice(0, 40)
+const LONG_NAME = 'Loft antenna behind the chimney 1090 MHz'
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click()
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click()
 
-async function openWithTraffic(app, settings) {
+async function openWithTraffic(app, { garageName = 'Garage', ...settings } = {}) {
   const roof = await app.startReceiver({ hasEmergency: true })
-  const garage = await app.startReceiver({ name: settings?.units ? LONG_NAME : 'Garage' })
+  const garage = await app.startReceiver({ name: garageName, hasEmergency: true })
   await app.open({ state: buildState({ receivers: [roof, garage], ...settings }) })
   await app.advanceClock(MINUTE_MS)
   return { roof, garage }
@@ -38,7 +38,7 @@ export async function traffic({ app, page, capture }) {
 }
 
 export async function metric({ app, page, capture }) {
-  const { garage } = await openWithTraffic(app, { units: 'metric' })
+  const { garage } = await openWithTraffic(app, { units: 'metric', garageName: LONG_NAME })
   garage.setBehavior({ isStopped: true })
   await app.advanceClock(10 * SECOND_MS)
   await capture('metric-map-one-offline')
@@ -107,8 +107,10 @@ export async function storageProblems({ app, page, capture }) {
     state: buildState({ receivers: [roof] }),
     files: { 'logbook.sqlite': Buffer.alloc(8192, 'x') }
   })
+  await page.getByRole('dialog').waitFor()
   await capture('corrupt-logbook')
   await pressButton(page, 'Start a new logbook')
+  await page.getByText('The old logbook is kept').waitFor()
   await app.setDevice({ isDiskFull: true })
   await app.advanceClock(10 * SECOND_MS)
   await capture('logging-paused')

@@ -8,7 +8,7 @@ import { selectHome } from '../../../store/settings'
 import { selectTrafficCondition, setFullScreen } from '../../../store/traffic'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, SIZES } from '../../../styles/tokens'
-import { GlobalActions, IconButton, useVisibleSelector } from '../../../ui'
+import { GlobalActions, IconButton, useLayout, useVisibleSelector } from '../../../ui'
 import { AltitudeLegend } from '../../../ui/map/AltitudeLegend'
 import { SetHomeButton } from '../../components/SetHomeButton'
 import { ConditionNotice } from '../../components/TrafficCondition/ConditionNotice'
@@ -53,6 +53,12 @@ export function MapControls({ insets, isCompact, isCovered, onRecenter }) {
   const { units } = useFormatters()
   const home = useSelector(selectHome)
   const condition = useVisibleSelector(selectTrafficCondition)
+  const { isWide } = useLayout()
+  const homeCard = home ? (
+    <NextOverheadCard style={styles.card} />
+  ) : (
+    <SetHomeButton style={styles.card} />
+  )
 
   return (
     <View style={[styles.area, insets]}>
@@ -62,15 +68,17 @@ export function MapControls({ insets, isCompact, isCovered, onRecenter }) {
         </View>
         <GlobalActions mode="floating" />
       </View>
-      {condition && <ConditionNotice condition={condition} style={styles.notice} />}
+      {condition && <ConditionNotice condition={condition} />}
       {!isCovered && (
         <View style={styles.bottom}>
           <View style={styles.bottomRow}>
-            <View style={styles.legend}>{!condition && <AltitudeLegend units={units} />}</View>
+            <View style={styles.bottomLeft}>
+              {!condition && <AltitudeLegend units={units} style={styles.legend} />}
+              {!condition && isWide && homeCard}
+            </View>
             <MapButtons isRow={isCompact && condition !== null} onRecenter={onRecenter} />
           </View>
-          {!condition && !home && <SetHomeButton style={styles.card} />}
-          {!condition && home && !isCompact && <NextOverheadCard style={styles.card} />}
+          {!condition && !isWide && !isCompact && homeCard}
         </View>
       )}
     </View>
@@ -89,10 +97,10 @@ const styles = StyleSheet.create({
   },
   topBar: { flexDirection: 'row', gap: 8, pointerEvents: 'box-none' },
   pill: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
-  notice: { maxWidth: 420, zIndex: 1, backgroundColor: COLORS.floating },
   bottom: { flex: 1, justifyContent: 'flex-end', gap: 8, pointerEvents: 'box-none' },
   bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, pointerEvents: 'box-none' },
-  legend: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
+  bottomLeft: { flex: 1, gap: 8, pointerEvents: 'box-none' },
+  legend: { alignSelf: 'flex-start', pointerEvents: 'none' },
   buttons: { gap: 8, pointerEvents: 'box-none' },
-  card: { maxWidth: 400 }
+  card: { maxWidth: 420 }
 })

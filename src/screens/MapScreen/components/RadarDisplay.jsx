@@ -75,7 +75,7 @@ export function RadarDisplay({ mapTapCount }) {
             accessibilityHint={exitAction.label}
             accessibilityActions={[exitAction]}
             onAccessibilityAction={exitFullScreen}
-            style={commonStyles.row}
+            style={[commonStyles.row, styles.brand]}
           >
             <Logo size={32} />
             <AppText variant="value" color={COLORS.textSecondary} style={styles.wordmark}>
@@ -91,7 +91,7 @@ export function RadarDisplay({ mapTapCount }) {
             />
           )}
         </View>
-        {condition && <ConditionNotice condition={condition} style={styles.notice} />}
+        {condition && <ConditionNotice condition={condition} />}
         <AltitudeLegend
           units={units}
           style={[styles.legend, !isLandscape && styles.raisedLegend]}
@@ -113,8 +113,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none'
   },
+  brand: { padding: 4, paddingRight: 12, borderRadius: 12, backgroundColor: COLORS.surface },
   wordmark: { fontFamily: FONTS.slab },
-  notice: { maxWidth: 420, backgroundColor: COLORS.floating },
   legend: { position: 'absolute', left: 0, bottom: 8, pointerEvents: 'none' },
   raisedLegend: { bottom: 24 },
   sidePanel: { width: PANEL_WIDTH },

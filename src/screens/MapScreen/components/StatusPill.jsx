@@ -64,12 +64,7 @@ export function StatusPill() {
             {filterName}
           </AppText>
           {offlineText && (
-            <AppText
-              variant="badge"
-              color={COLORS.warning}
-              numberOfLines={1}
-              ellipsizeMode="middle"
-            >
+            <AppText variant="badge" color={COLORS.warning} numberOfLines={1}>
               {offlineText}
             </AppText>
           )}

@@ -71,7 +71,9 @@ export const TrafficRow = memo(function TrafficRow({ aircraft, isSelected, onSel
           <AircraftFlag aircraft={aircraft} />
         </View>
         <AppText variant="monoCaption" numberOfLines={1}>
-          {`${registration ?? MISSING_VALUE} · ${typeCode ?? MISSING_VALUE}`}
+          {registration ?? MISSING_VALUE}
+          <AppText variant="caption">{' · '}</AppText>
+          {typeCode ?? MISSING_VALUE}
         </AppText>
       </View>
       <Cell width={columnWidths.altitude} measurement={formatAltitude(aircraft)} color={color}>
