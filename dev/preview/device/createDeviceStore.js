@@ -23,6 +23,7 @@ const DEFAULT_STATE = {
   addressMap: null,
   clockOffsetMs: 0,
   notifications: [],
+  lastNotificationId: 0,
   pressedNotification: null,
   isKeptAwake: false,
   areSystemBarsHidden: false,

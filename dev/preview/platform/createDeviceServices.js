@@ -34,8 +34,6 @@ function createDisplay(device) {
 }
 
 function createNotifications(device) {
-  let lastNotificationId = Math.max(0, ...device.getState().notifications.map(({ id }) => id))
-
   return {
     getPermission: async () => device.getState().notificationPermission,
 
@@ -47,10 +45,13 @@ function createNotifications(device) {
     },
 
     async show(notification) {
-      const { notificationPermission, notifications } = device.getState()
+      const { notificationPermission, notifications, lastNotificationId } = device.getState()
       if (notificationPermission !== 'granted') return
-      const postedNotifications = [...notifications, { ...notification, id: ++lastNotificationId }]
-      device.update({ notifications: postedNotifications.slice(-MAX_NOTIFICATION_COUNT) })
+      const id = lastNotificationId + 1
+      device.update({
+        lastNotificationId: id,
+        notifications: [...notifications, { ...notification, id }].slice(-MAX_NOTIFICATION_COUNT)
+      })
     },
 
     subscribeToPress: (listener) =>
