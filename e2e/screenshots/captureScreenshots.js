@@ -10,6 +10,7 @@ import { servePreview } from '../support/servePreview'
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios')
 const ANIMATION_DURATION_MS = 700
+const STOPPED_RECEIVER_STATUS = '502 (Bad Gateway)'
 const DEVICE_STATES = {
   small: { size: 'small' },
   phone: { size: 'phone' },
@@ -61,11 +62,16 @@ function loadScenarios(prefixes) {
 async function runScenario({ browser, baseURL, scenario, size, fontScale, outputDirectory }) {
   const page = await browser.newPage({ ...BROWSER_CONTEXT_OPTIONS, baseURL, deviceScaleFactor: 2 })
   const app = createAppDriver(page, { ...DEVICE_STATES[size], fontScale })
-  page.on('console', (message) => message.type() === 'error' && console.error(message.text()))
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !message.text().includes(STOPPED_RECEIVER_STATUS)) {
+      console.error(message.text())
+    }
+  })
 
   async function capture(imageName) {
     const suffix = fontScale === 1 ? size : `${size}-font${fontScale}`
     const imagePath = path.join(outputDirectory, `${scenario.group}-${imageName}-${suffix}.png`)
+    await Promise.all(page.frames().map((frame) => frame.waitForLoadState()))
     await page.waitForTimeout(ANIMATION_DURATION_MS)
     await page.screenshot({ path: imagePath })
     console.log(imagePath)
