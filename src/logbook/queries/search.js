@@ -6,6 +6,7 @@ import {
   compactSearchText
 } from '../storage/searchTerms.js'
 import { getDayStartMs, getNextDayStartMs } from './localTime.js'
+import { countFlightsBetween } from './summaries.js'
 
 /**
  * @typedef {object} FlightFilter Every member is optional and may be null.
@@ -19,7 +20,7 @@ import { getDayStartMs, getNextDayStartMs } from './localTime.js'
  * @property {string} hex Exact.
  */
 
-const MAX_COUNT = 10_000
+const MAX_COUNT = 1000
 const MAX_TEXT_LENGTH = 200
 
 async function buildMatchExpression(connection, filter) {
@@ -75,8 +76,14 @@ export async function searchFlights(connection, { limit = 50, ...filter } = {}) 
   }))
 }
 
-/** Resolves to `{ count, isCapped }`. With `isCapped`, more than `count` (10,000) flights match. */
+/**
+ * Resolves to `{ count, isCapped }`. A filter of only dates and a receiver has an exact count. Any
+ * other count stops at 1,000; `isCapped` then says that there are more matches.
+ */
 export async function countFlights(connection, filter = {}) {
+  if ((await buildMatchExpression(connection, { ...filter, receiverId: null })) === '') {
+    return { count: await countFlightsBetween(connection, filter), isCapped: false }
+  }
   const matchExpression = await buildMatchExpression(connection, filter)
   const count = await countMatches(connection, matchExpression, { ...filter, limit: MAX_COUNT + 1 })
   return { count: Math.min(count, MAX_COUNT), isCapped: count > MAX_COUNT }

@@ -137,3 +137,15 @@ test('a row names its sighting kinds', async () => {
     { sightingKinds: ['lowPass', 'military'] }
   ])
 })
+
+test.each([
+  [{ text: '485f' }, { count: 1000, isCapped: true }],
+  [
+    { receiverId: 'rooftop', toMs: NOW_MS },
+    { count: 1001, isCapped: false }
+  ],
+  [{ fromMs: NOW_MS }, { count: 1, isCapped: false }]
+])('the count for %j is %j', async (filter, expected) => {
+  await writeFlights(context.logbook, [...new Array(1001).fill({}), { firstSeenAt: NOW_MS }])
+  expect(await context.logbook.countFlights(filter)).toEqual(expected)
+})

@@ -1,5 +1,5 @@
 import { getFirstFlightId } from '../storage/flightIds.js'
-import { countHeardFlights } from './summaries.js'
+import { countFlightsBetween } from './summaries.js'
 
 /**
  * Resolves to `{ sizeBytes, freeBytes, flightCount }`. The file does not shrink: `freeBytes` is the
@@ -10,18 +10,14 @@ export async function getStorageInfo(connection) {
     `SELECT page_count * page_size AS sizeBytes, freelist_count * page_size AS freeBytes
      FROM pragma_page_count, pragma_freelist_count, pragma_page_size`
   )
-  const { flightCount } = await countHeardFlights(connection, { fromMs: 0 })
-  return { ...sizes, flightCount }
+  return { ...sizes, flightCount: await countFlightsBetween(connection, {}) }
 }
 
 /** Resolves to the number of flights that retention with this `cutoffMs` would delete. */
 export async function countFlightsBefore(connection, cutoffMs) {
-  const [all, kept, [{ openFlightCount }]] = await Promise.all([
-    countHeardFlights(connection, { fromMs: 0 }),
-    countHeardFlights(connection, { fromMs: cutoffMs }),
-    connection.query('SELECT COUNT(*) AS openFlightCount FROM openFlight WHERE flightId < ?', [
-      getFirstFlightId(cutoffMs)
-    ])
-  ])
-  return all.flightCount - kept.flightCount - openFlightCount
+  const [{ openFlightCount }] = await connection.query(
+    'SELECT COUNT(*) AS openFlightCount FROM openFlight WHERE flightId < ?',
+    [getFirstFlightId(cutoffMs)]
+  )
+  return (await countFlightsBetween(connection, { toMs: cutoffMs })) - openFlightCount
 }

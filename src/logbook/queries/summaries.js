@@ -1,8 +1,10 @@
 import { getFirstFlightId, IDS_PER_DAY } from '../storage/flightIds.js'
 import {
   ALL_RECEIVERS,
-  COUNT_DIMENSIONS,
+  COUNT_KEYS,
   HAS_AIRFRAME,
+  QUARTER,
+  QUARTERS_PER_DAY,
   RECORD_SCORES,
   SCOPED_FLIGHT
 } from '../storage/summaryDefinitions.js'
@@ -27,12 +29,11 @@ function buildParams({ receiverId, fromMs }) {
 
 /** A subquery of `key` and `flightCount`, in which a key can occur more than once. */
 function selectCounts(dimension, { fromMs }) {
-  const { key, hasTotal } = COUNT_DIMENSIONS[dimension]
-  const summary = hasTotal && fromMs === 0 ? 'totalCount WHERE' : 'dayCount WHERE day >= ?3 AND'
+  const summary = fromMs === 0 ? 'totalCount WHERE' : 'dayCount WHERE day >= ?3 AND'
   return `(
     SELECT key, flightCount FROM ${summary} dimension = '${dimension}' AND scope = ?1
     UNION ALL
-    SELECT ${key} AS key, 1 FROM ${UNSUMMARIZED_FLIGHT} WHERE key IS NOT NULL)`
+    SELECT ${COUNT_KEYS[dimension]} AS key, 1 FROM ${UNSUMMARIZED_FLIGHT} WHERE key IS NOT NULL)`
 }
 
 /** Resolves to `{ key, flightCount }` for the `limit` most frequent keys; ties sort by key. */
@@ -55,15 +56,33 @@ export async function countHeardFlights(connection, selection) {
   return counts
 }
 
-/** Resolves to parallel arrays `{ quarters, flightCounts }`, unsorted, of epoch quarter hours. */
+/** Resolves to the number of flights from `fromMs` up to `toMs`. Each option may be missing. */
+export async function countFlightsBetween(connection, { receiverId, fromMs, toMs }) {
+  const countSince = async (startMs) =>
+    (await countHeardFlights(connection, { receiverId, fromMs: startMs })).flightCount
+  const laterCount = Number.isFinite(toMs) ? await countSince(toMs) : 0
+  return Math.max(0, (await countSince(fromMs ?? 0)) - laterCount)
+}
+
+/** Resolves to `{ firstQuarter, counts }`: flights per quarter hour, over whole UTC days. */
 export async function loadQuarterCounts(connection, selection) {
-  // Two JSON arrays reach JavaScript much faster than a row for each quarter hour of several years.
-  const [row] = await connection.query(
-    `SELECT json_group_array(key) AS quarters, json_group_array(flightCount) AS flightCounts
-     FROM ${selectCounts('quarter', selection)}`,
+  // One statement counts a flight exactly once, even while it closes. A day's summary sorts first.
+  const rows = await connection.query(
+    `SELECT day, counts, NULL AS quarter, NULL AS flightCount
+     FROM quarterCount WHERE scope = ?1 AND day >= ?3
+     UNION ALL
+     SELECT day, NULL, ${QUARTER} AS quarter, COUNT(*) FROM ${UNSUMMARIZED_FLIGHT} GROUP BY quarter
+     ORDER BY day, quarter`,
     buildParams(selection)
   )
-  return { quarters: JSON.parse(row.quarters), flightCounts: JSON.parse(row.flightCounts) }
+  if (rows.length === 0) return { firstQuarter: 0, counts: new Uint32Array(0) }
+  const firstQuarter = rows[0].day * QUARTERS_PER_DAY
+  const counts = new Uint32Array((rows[rows.length - 1].day + 1) * QUARTERS_PER_DAY - firstQuarter)
+  for (const row of rows) {
+    if (row.counts === null) counts[row.quarter - firstQuarter] += row.flightCount
+    else counts.set(JSON.parse(row.counts), row.day * QUARTERS_PER_DAY - firstQuarter)
+  }
+  return { firstQuarter, counts }
 }
 
 /** Resolves to the number of distinct airframes. */

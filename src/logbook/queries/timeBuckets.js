@@ -4,20 +4,18 @@ import { getDayStartMs, getNextDayStartMs } from './localTime.js'
 
 const EMPTY_BUCKET = { flightCount: 0, loggedMs: 0, durationMs: 0 }
 
-/** Returns a function that counts the flights from `startMs` up to `endMs`, both quarter hours. */
-function createFlightCounter({ quarters, flightCounts }, originMs, lastQuarter) {
-  const firstQuarter = Math.floor(originMs / QUARTER_HOUR_MS)
-  const countsByQuarter = new Uint32Array(Math.max(0, lastQuarter - firstQuarter + 1))
-  for (let index = 0; index < quarters.length; index++) {
-    countsByQuarter[quarters[index] - firstQuarter] += flightCounts[index]
-  }
-  return (startMs, endMs) => {
-    const startIndex = Math.floor(startMs / QUARTER_HOUR_MS) - firstQuarter
-    const endIndex = Math.min(endMs / QUARTER_HOUR_MS - firstQuarter, countsByQuarter.length)
-    let flightCount = 0
-    for (let index = startIndex; index < endIndex; index++) flightCount += countsByQuarter[index]
-    return flightCount
-  }
+function countFlights({ firstQuarter, counts }, startMs, endMs) {
+  const startIndex = Math.max(0, Math.floor(startMs / QUARTER_HOUR_MS) - firstQuarter)
+  const endIndex = Math.min(counts.length, Math.floor(endMs / QUARTER_HOUR_MS) - firstQuarter)
+  let flightCount = 0
+  for (let index = startIndex; index < endIndex; index++) flightCount += counts[index]
+  return flightCount
+}
+
+function findLastFlightMs({ firstQuarter, counts }) {
+  let index = counts.length - 1
+  while (counts[index] === 0) index--
+  return (firstQuarter + index) * QUARTER_HOUR_MS
 }
 
 /** Returns a function that measures the logged time in an interval. Intervals must ascend. */
@@ -43,15 +41,12 @@ function createLoggedTimeMeter(periods) {
  */
 export function buildTimeBuckets({ quarterCounts, periods, fromMs, toMs }) {
   // Flights lie after `toMs` when the clock was set back.
-  const lastQuarter = quarterCounts.quarters.reduce((last, quarter) => Math.max(last, quarter), 0)
-  const lastMs = Math.max(toMs, lastQuarter * QUARTER_HOUR_MS)
-  const firstDayStartMs = getDayStartMs(fromMs)
-  const countFlights = createFlightCounter(quarterCounts, firstDayStartMs, lastQuarter)
+  const lastMs = Math.max(toMs, findLastFlightMs(quarterCounts))
   const measureLoggedMs = createLoggedTimeMeter(periods)
   const hours = Array.from({ length: 24 }, (_, hour) => ({ hour, ...EMPTY_BUCKET }))
   const days = []
 
-  for (let dayStartMs = firstDayStartMs; dayStartMs <= lastMs;) {
+  for (let dayStartMs = getDayStartMs(fromMs); dayStartMs <= lastMs;) {
     const day = { startMs: dayStartMs, endMs: getNextDayStartMs(dayStartMs), ...EMPTY_BUCKET }
     // Only a day with a change of UTC offset needs a time zone lookup for each step.
     const isRegularDay = day.endMs - day.startMs === DAY_MS
@@ -59,7 +54,7 @@ export function buildTimeBuckets({ quarterCounts, periods, fromMs, toMs }) {
     for (let startMs = day.startMs; startMs < day.endMs; startMs += stepMs) {
       const endMs = startMs + stepMs
       const hour = isRegularDay ? (startMs - day.startMs) / HOUR_MS : new Date(startMs).getHours()
-      const flightCount = countFlights(startMs, endMs)
+      const flightCount = countFlights(quarterCounts, startMs, endMs)
       const loggedMs = measureLoggedMs(startMs, endMs)
       const durationMs = Math.max(0, Math.min(endMs, toMs) - Math.max(startMs, fromMs))
       addToBucket(hours[hour], flightCount, loggedMs, durationMs)

@@ -11,31 +11,34 @@ const ORIGIN_RADIUS_NM = 3
 const ORIGIN_ID = `COALESCE(
   (SELECT CAST(value AS INTEGER) FROM metadata WHERE key = 'coverageOriginId'), 1)`
 
-const DELETE_SUPERSEDED = `
-  DELETE FROM coverage
-  WHERE originId = ${ORIGIN_ID} AND EXISTS (
-    SELECT 1 FROM coverage AS later
-    WHERE later.originId = coverage.originId AND later.receiverId = coverage.receiverId
-      AND later.sectorIndex = coverage.sectorIndex
-      AND later.at > coverage.at AND later.distanceNm >= coverage.distanceNm)`
-
 /** Statements that store `{ receiverId, at, sectorIndex, distanceNm }` samples, in any order. */
 export function buildCoverageStatements(samples) {
-  if (samples.length === 0) return []
+  const rows = samples.map((sample) => [
+    sample.receiverId,
+    sample.sectorIndex,
+    sample.at,
+    sample.distanceNm
+  ])
   return [
     ...buildRowStatements(
-      samples.map((sample) => [
-        sample.receiverId,
-        sample.sectorIndex,
-        sample.at,
-        sample.distanceNm
-      ]),
+      rows,
       (values) =>
         `INSERT INTO coverage (originId, receiverId, sectorIndex, at, distanceNm)
          SELECT ${ORIGIN_ID}, * FROM (${values}) WHERE true
          ON CONFLICT DO UPDATE SET distanceNm = MAX(distanceNm, excluded.distanceNm)`
     ),
-    [DELETE_SUPERSEDED]
+    ...buildRowStatements(
+      rows,
+      (values) =>
+        `DELETE FROM coverage
+         WHERE (originId, receiverId, sectorIndex) IN (
+             SELECT ${ORIGIN_ID}, column1, column2 FROM (${values}))
+           AND EXISTS (
+             SELECT 1 FROM coverage AS later
+             WHERE later.originId = coverage.originId AND later.receiverId = coverage.receiverId
+               AND later.sectorIndex = coverage.sectorIndex
+               AND later.at > coverage.at AND later.distanceNm >= coverage.distanceNm)`
+    )
   ]
 }
 

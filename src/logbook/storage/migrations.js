@@ -18,6 +18,9 @@ const VERSION_1 = [
   `CREATE TABLE openFlight (${FLIGHT_ID} PRIMARY KEY, resumeState TEXT)`,
   `CREATE VIRTUAL TABLE flightSearch USING fts5 (
     terms, content = '', contentless_delete = 1, detail = none, tokenize = "ascii tokenchars '_'")`,
+  // A newest-first search decodes each index page that it touches, and merge work is counted in
+  // pages. Small pages shorten both.
+  "INSERT INTO flightSearch (flightSearch, rank) VALUES ('pgsz', 500)",
 
   `CREATE TABLE track (${FLIGHT_ID} PRIMARY KEY, data BLOB NOT NULL)`,
   `CREATE TABLE trackChunk (id INTEGER PRIMARY KEY, ${FLIGHT_ID}, data BLOB NOT NULL)`,
@@ -38,6 +41,8 @@ const VERSION_1 = [
   `CREATE TABLE typeFrequency (
     typeCode TEXT PRIMARY KEY, flightCount INTEGER NOT NULL) WITHOUT ROWID`,
 
+  `CREATE TABLE quarterCount (
+    scope TEXT, day INTEGER, counts TEXT NOT NULL, PRIMARY KEY (scope, day)) WITHOUT ROWID`,
   `CREATE TABLE dayCount (
     dimension TEXT, scope TEXT, day INTEGER, key, flightCount INTEGER NOT NULL,
     PRIMARY KEY (dimension, scope, day, key)) WITHOUT ROWID`,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../tools/time.js'
+import { DAY_MS, MINUTE_MS } from '../../tools/time.js'
 import { getFirstFlightId, IDS_PER_DAY } from './flightIds.js'
 
 // Reports read summary tables of the closed flights, kept per scope and UTC day. The SQL fragments
@@ -9,21 +9,21 @@ export const ALL_RECEIVERS = ''
 
 /** Every UTC offset in use is a multiple of this, so a quarter hour lies in one local hour. */
 export const QUARTER_HOUR_MS = 15 * MINUTE_MS
+export const QUARTERS_PER_DAY = DAY_MS / QUARTER_HOUR_MS
+
+/** The quarter hour of a flight, counted from the epoch. */
+export const QUARTER = `(id / ${getFirstFlightId(QUARTER_HOUR_MS)})`
 
 /** One row per flight and scope, with the flight's UTC day. */
 export const SCOPED_FLIGHT = `(
   SELECT flight.*, scopes.value AS scope, flight.id / ${IDS_PER_DAY} AS day
   FROM flight CROSS JOIN json_each(json_insert(receiverIds, '$[#]', '${ALL_RECEIVERS}')) AS scopes)`
 
-/**
- * `key` is the value that flights are counted by; a flight with a NULL key is not counted.
- * `hasTotal` adds an all-time count.
- */
-export const COUNT_DIMENSIONS = {
-  quarter: { key: `id / ${getFirstFlightId(QUARTER_HOUR_MS)}`, hasTotal: false },
-  receiverCount: { key: 'json_array_length(receiverIds)', hasTotal: true },
-  operator: { key: 'IIF(isSurfaceObject, NULL, operator)', hasTotal: true },
-  type: { key: 'IIF(isSurfaceObject, NULL, typeCode)', hasTotal: true }
+/** The value that flights are counted by. A flight whose key is NULL is not counted. */
+export const COUNT_KEYS = {
+  receiverCount: 'json_array_length(receiverIds)',
+  operator: 'IIF(isSurfaceObject, NULL, operator)',
+  type: 'IIF(isSurfaceObject, NULL, typeCode)'
 }
 
 /** The flight with the highest score holds a record. Of equal scores, the lowest id wins. */

@@ -1,8 +1,10 @@
 import { IDS_PER_DAY } from '../storage/flightIds.js'
 import { buildListStatements, LIST_PARAMETER } from '../storage/sql.js'
 import {
-  COUNT_DIMENSIONS,
+  COUNT_KEYS,
   HAS_AIRFRAME,
+  QUARTER,
+  QUARTERS_PER_DAY,
   RECORD_SCORES,
   SCOPED_FLIGHT
 } from '../storage/summaryDefinitions.js'
@@ -10,16 +12,28 @@ import {
 const LISTED_FLIGHT = `${SCOPED_FLIGHT} WHERE id IN ${LIST_PARAMETER} AND state = 'closed'`
 const IS_REMAINING = `id NOT IN ${LIST_PARAMETER} AND state = 'closed'`
 
+const ZERO_COUNTS = `'${JSON.stringify(new Array(QUARTERS_PER_DAY).fill(0))}'`
+
 function listCountSql(increment) {
-  return Object.entries(COUNT_DIMENSIONS).flatMap(([dimension, { key, hasTotal }]) => {
-    const buildSql = (table, groupColumns) =>
-      `INSERT INTO ${table} (dimension, ${groupColumns}, key, flightCount)
-       SELECT '${dimension}', ${groupColumns}, ${key} AS key, SUM(${increment})
-       FROM ${LISTED_FLIGHT} AND key IS NOT NULL GROUP BY ${groupColumns}, key
-       ON CONFLICT DO UPDATE SET flightCount = flightCount + excluded.flightCount`
-    const daySql = buildSql('dayCount', 'scope, day')
-    return hasTotal ? [daySql, buildSql('totalCount', 'scope')] : [daySql]
-  })
+  const buildKeyCountSql = (table, groupColumns) =>
+    Object.entries(COUNT_KEYS).map(
+      ([dimension, key]) =>
+        `INSERT INTO ${table} (dimension, ${groupColumns}, key, flightCount)
+         SELECT '${dimension}', ${groupColumns}, ${key} AS key, SUM(${increment})
+         FROM ${LISTED_FLIGHT} AND key IS NOT NULL GROUP BY ${groupColumns}, key
+         ON CONFLICT DO UPDATE SET flightCount = flightCount + excluded.flightCount`
+    )
+  return [
+    ...buildKeyCountSql('dayCount', 'scope, day'),
+    ...buildKeyCountSql('totalCount', 'scope'),
+    `INSERT OR IGNORE INTO quarterCount (scope, day, counts)
+     SELECT DISTINCT scope, day, ${ZERO_COUNTS} FROM ${LISTED_FLIGHT}`,
+    // Each row now exists, so this always updates, and `excluded.counts` is the element's JSON path.
+    `INSERT INTO quarterCount (scope, day, counts)
+     SELECT scope, day, '$[' || (${QUARTER} % ${QUARTERS_PER_DAY}) || ']' FROM ${LISTED_FLIGHT}
+     ON CONFLICT DO UPDATE
+     SET counts = json_set(counts, excluded.counts, (counts ->> excluded.counts) + ${increment})`
+  ]
 }
 
 const ADD_SQL = [
@@ -44,6 +58,8 @@ const REMOVE_SQL = [
   ...listCountSql(-1),
   'DELETE FROM dayCount WHERE flightCount = 0',
   'DELETE FROM totalCount WHERE flightCount = 0',
+  `DELETE FROM quarterCount
+   WHERE counts = ${ZERO_COUNTS} AND (scope, day) IN (SELECT scope, day FROM ${LISTED_FLIGHT})`,
 
   ...Object.entries(RECORD_SCORES).map(
     ([kind, score]) =>
