@@ -26,10 +26,11 @@ export function getCoverageInterval(tracker, receiverId, nowMs) {
   return tracker.coverageIntervals.get(receiverId)
 }
 
-export function updateCoverage(pendingWrites, interval, { distanceNm, bearingDeg }) {
+export function updateCoverage(pendingWrites, interval, { distanceNm, bearingDeg }, nowMs) {
   if (distanceNm === null) return
   const sector = interval.sectors[getCoverageSectorIndex(bearingDeg)]
   if (distanceNm <= sector.distanceNm) return
   sector.distanceNm = distanceNm
+  sector.at = nowMs
   addRecord(pendingWrites.coverage, sector)
 }

@@ -15,10 +15,13 @@ function createResumeState() {
     closestAt: null,
     emergency: null,
     lastPoint: null,
+    routeCheckedAt: null,
+    turn: null,
     plausibility: createPlausibilityState()
   }
 }
 
+// The other members are caches, which are rebuilt after a restart.
 function wrapFlight(flight, resumeState, sightings) {
   return {
     flight,
@@ -29,7 +32,6 @@ function wrapFlight(flight, resumeState, sightings) {
     routeStops: null,
     currentRoute: null,
     candidateRules: null,
-    turn: null,
     passes: []
   }
 }
@@ -70,7 +72,7 @@ export function restoreOpenFlight({ resumeState, sightings, ...flight }, nowMs) 
   return wrapFlight(flight, state, sightingsByKind)
 }
 
-/** A copy of the flight for the logbook, which later messages do not change. */
+/** A copy for the logbook. Later messages replace nested values, except `plausibility`. */
 export function copyFlightRecord({ flight, resumeState }) {
   const stateCopy = { ...resumeState, plausibility: { ...resumeState.plausibility } }
   return { ...flight, resumeState: flight.state === 'open' ? stateCopy : null }
@@ -97,7 +99,7 @@ export function updateFlightSummary({ flight, resumeState }, observation, receiv
     if (flight.maxDistNm === null || distanceNm > flight.maxDistNm) flight.maxDistNm = distanceNm
     if (!observation.isOnGround && (flight.minDistNm === null || distanceNm < flight.minDistNm)) {
       flight.minDistNm = distanceNm
-      resumeState.closestAt = Math.max(observation.positionAt, flight.firstSeenAt)
+      resumeState.closestAt = observation.positionAt
     }
   }
 }

@@ -35,7 +35,10 @@ export function updateIdentity(openFlight, report, seenAt, lookups) {
   if (!isChanged) return false
 
   if (newAirframe) openFlight.airframe = newAirframe
-  if (callsign !== flight.callsign) flight.route = null
+  if (callsign !== flight.callsign) {
+    flight.route = null
+    resumeState.routeCheckedAt = null
+  }
   flight.callsign = callsign
   resumeState.category = report.category ?? resumeState.category
   resolveIdentity(openFlight, report, lookups.reference)

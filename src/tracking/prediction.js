@@ -12,26 +12,21 @@ const TURN_WINDOW_MS = 6 * SECOND_MS
 const TURN_THRESHOLD_DEG = 2
 
 /**
- * Sets `openFlight.turn.isTurning` when the track changes by more than 2° within 6 s, and clears it
- * after 6 s without such a change.
+ * Returns whether the aircraft is turning: from a change of track by more than 2° within 6 s until
+ * 6 s have passed without one.
  */
-export function updateTurn(openFlight, { trackDeg, seenAt }) {
-  const { turn } = openFlight
-  if (trackDeg === null) return
-  if (turn === null) {
-    openFlight.turn = { trackDeg, at: seenAt, isTurning: false }
-    return
-  }
-  if (seenAt < turn.at) return
+export function updateTurn({ resumeState }, { trackDeg, seenAt }) {
+  const { turn } = resumeState
+  if (trackDeg === null || (turn !== null && seenAt < turn.at)) return turn?.isTurning ?? false
 
   const isTurning =
+    turn !== null &&
     trackDeg !== turn.trackDeg &&
     Math.abs(wrapDegrees(trackDeg - turn.trackDeg)) > TURN_THRESHOLD_DEG
-  if (isTurning || seenAt - turn.at >= TURN_WINDOW_MS) {
-    turn.trackDeg = trackDeg
-    turn.at = seenAt
-    turn.isTurning = isTurning
+  if (turn === null || isTurning || seenAt - turn.at >= TURN_WINDOW_MS) {
+    resumeState.turn = { trackDeg, at: seenAt, isTurning }
   }
+  return resumeState.turn.isTurning
 }
 
 /**

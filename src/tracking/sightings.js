@@ -32,8 +32,9 @@ export function isLowPass({ altFt, distanceNm }, home, maxHeightFt, maxDistanceN
   )
 }
 
-export function createSighting(flight, kind, at, value = null, detail = null) {
-  return { flightId: flight.id, hex: flight.hex, kind, at, value, detail }
+/** `at` is limited to the flight, since a second receiver can deliver an earlier message. */
+export function createSighting({ id, hex, firstSeenAt }, kind, at, value = null, detail = null) {
+  return { flightId: id, hex, kind, at: Math.max(at, firstSeenAt), value, detail }
 }
 
 /** Records the military, low pass and emergency sightings of an observation, or updates them. */

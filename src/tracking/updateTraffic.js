@@ -41,12 +41,12 @@ export function updateTraffic(tracker, { receiverId, reports, lookups, nowMs }) 
     const openFlight = openFlights.get(report.hex) ?? startFlight(tracker, message)
     const observation = updateFlight(tracker, openFlight, message, lookups)
 
-    updateTurn(openFlight, observation)
-    if (!openFlight.turn?.isTurning && !openFlight.flight.isSurfaceObject) {
+    const isTurning = updateTurn(openFlight, observation)
+    if (!isTurning && !openFlight.flight.isSurfaceObject) {
       observation.approach = predictApproach(observation, message.positionAt, home, nowMs)
     }
     updatePasses(openFlight, observation)
-    updateCoverage(pendingWrites, coverageInterval, observation)
+    updateCoverage(pendingWrites, coverageInterval, observation, nowMs)
     collectAlerts(tracker, openFlight, observation, nowMs, alerts)
     updateContact(contacts, openFlight, message, observation.approach)
   })
@@ -71,7 +71,11 @@ function updateFlight(tracker, openFlight, message, lookups) {
   addFlight(pendingWrites, openFlight)
   if (updateIdentity(openFlight, message.report, seenAt, lookups)) {
     openFlight.candidateRules = null
-    if (flight.isSurfaceObject) openFlight.sightings = {}
+    if (flight.isSurfaceObject) {
+      // The logbook deletes the sightings of a surface object when it is written.
+      openFlight.sightings = {}
+      addUrgentFlight(pendingWrites, openFlight)
+    }
     if (!hadType && flight.typeCode !== null) {
       addUrgentFlight(pendingWrites, openFlight).newTypeAt = seenAt
     }
@@ -82,6 +86,6 @@ function updateFlight(tracker, openFlight, message, lookups) {
   updateSightings(tracker, openFlight, observation)
   const trackPoint = takeTrackPoint(openFlight, observation)
   if (trackPoint !== null) addTrackPoint(pendingWrites, openFlight, trackPoint)
-  updateRoute(openFlight, observation, lookups.routes, trackPoint !== null)
+  updateRoute(openFlight, observation, lookups.routes)
   return observation
 }
