@@ -16,6 +16,9 @@ import { withConnection } from './storage/files.js'
 const PROJECT_DIRECTORY = path.join(__dirname, '../..')
 const SAMPLED_WRITE_COUNT = 8
 
+// Each test starts about twenty processes.
+jest.setTimeout(180_000)
+
 const initial = setUpLogbook()
 let bundleDirectory
 

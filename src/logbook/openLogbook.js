@@ -1,5 +1,5 @@
 import { createLogbook } from './createLogbook.js'
-import { getLogbookFileName } from './storage/files.js'
+import { getLogbookFileName, removeAbandonedFiles } from './storage/files.js'
 import { migrateDatabase, readFormat } from './storage/migrations.js'
 import { isCorruptionError } from './storage/sql.js'
 import { finishRestore, readRestoredSettings } from './transfer/restore.js'
@@ -13,8 +13,8 @@ async function prepareLogbook(options) {
 }
 
 /**
- * Opens the real or the demo logbook, after completing a committed restore. A file that cannot be
- * used is left as it is; `archiveLogbook` makes way for a new one.
+ * Opens the real or the demo logbook, after completing a committed restore or discarding an
+ * uncommitted one. A file that cannot be used is left as it is; see `archiveLogbook`.
  *
  * @param {object} options
  * @param {() => void} [options.onCorruption] Called when a later operation finds a damaged page.
@@ -26,6 +26,7 @@ export async function openLogbook({ database, clock, demo = false, onCorruption 
   let connection = null
   let result
   try {
+    await removeAbandonedFiles(database)
     await finishRestore(database)
     const restoredSettings = await readRestoredSettings(database)
     connection = await database.open(getLogbookFileName(demo))

@@ -46,7 +46,7 @@ test('reports a damaged page when a query reaches it', async () => {
   expect(onCorruption).toHaveBeenCalledTimes(1)
 })
 
-test('archiving keeps the damaged file and makes way for a new logbook', async () => {
+test('archiving keeps the damaged file and lets a new logbook start', async () => {
   await context.logbook.close()
   fs.writeFileSync(getPath(), 'plain text')
   expect(await archiveLogbook(context)).toBe('logbook-2027-01-11T12-00-00-000Z.sqlite')

@@ -1,3 +1,7 @@
+export const BACKUP_FILE_NAME = 'backup-outgoing.sqlite'
+export const PICKED_FILE_NAME = 'restore-picked.sqlite'
+export const STAGED_FILE_NAME = 'restore-staged.sqlite'
+
 export function getLogbookFileName(demo) {
   return demo ? 'demo-logbook.sqlite' : 'logbook.sqlite'
 }
@@ -10,4 +14,13 @@ export async function withConnection(database, fileName, action) {
   } finally {
     await connection.close()
   }
+}
+
+/** Deletes the copies of a logbook that a killed backup or an uncommitted restore left behind. */
+export function removeAbandonedFiles(database) {
+  return Promise.all(
+    [BACKUP_FILE_NAME, PICKED_FILE_NAME, STAGED_FILE_NAME].map(async (fileName) => {
+      if (await database.exists(fileName)) await database.remove(fileName)
+    })
+  )
 }

@@ -1,9 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat'
 
-import { getLogbookFileName, withConnection } from '../storage/files.js'
+import { BACKUP_FILE_NAME, getLogbookFileName, withConnection } from '../storage/files.js'
 import { buildMetadataStatements } from '../storage/metadata.js'
-
-const BACKUP_FILE_NAME = 'backup-outgoing.sqlite'
 
 /**
  * Saves a snapshot of the open `logbook`, with `settings`, through the share sheet. Logging

@@ -1,10 +1,13 @@
-import { getLogbookFileName, withConnection } from '../storage/files.js'
+import {
+  getLogbookFileName,
+  PICKED_FILE_NAME,
+  STAGED_FILE_NAME,
+  withConnection
+} from '../storage/files.js'
 import { getMetadata } from '../storage/metadata.js'
 import { inspectBackup } from './inspectBackup.js'
 
-// The name of the file is the state of a restore. Renaming staged to committed is the commit point.
-const PICKED_FILE_NAME = 'restore-picked.sqlite'
-const STAGED_FILE_NAME = 'restore-staged.sqlite'
+// The file name is the state of a restore: picked, staged once it is validated, then committed.
 const COMMITTED_FILE_NAME = 'restore-committed.sqlite'
 const SETTINGS_FILE_NAME = 'restore-settings.sqlite'
 

@@ -130,6 +130,11 @@ describe('the flights of the target', () => {
     await expectUnchangedTarget()
   })
 
+  test('stay when the app ends before the commit', async () => {
+    await stageFile(backupPath)
+    await expectUnchangedTarget()
+  })
+
   test.each([
     ['a text file', 'foreign', () => fs.writeFileSync(backupPath, 'hex,callsign\r\n')],
     ['an empty file', 'foreign', () => fs.writeFileSync(backupPath, '')],
