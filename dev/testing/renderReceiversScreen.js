@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 
 import { SECOND_MS } from '../../src/tools/time'
 import { THREE_AIRCRAFT } from '../mockReceiver/threeAircraft'
@@ -6,8 +6,8 @@ import { createTestPlatform } from './createTestPlatform'
 import { renderApp } from './renderApp'
 import { buildState } from './storedState'
 
-export function pressButton(name, container = screen) {
-  fireEvent.press(container.getByRole('button', { name }))
+export async function pressButton(name) {
+  await fireEventAsync.press(screen.getByRole('button', { name }))
 }
 
 /**
@@ -24,13 +24,13 @@ export async function renderReceiversScreen({
   const roof = testPlatform.startReceiver({ aircraft: THREE_AIRCRAFT, ...options })
   const state = buildState({ receivers: isStored ? [roof] : [], ...settings })
   const app = await renderApp({ testPlatform, state })
-  openReceiversScreen()
+  await openReceiversScreen()
   await app.advanceClock(SECOND_MS)
   return { app, roof }
 }
 
 /** Navigates from any tab. */
-export function openReceiversScreen() {
-  pressButton('Settings')
-  pressButton(/^Receivers/)
+export async function openReceiversScreen() {
+  await pressButton('Settings')
+  await pressButton(/^Receivers/)
 }

@@ -1,11 +1,8 @@
-import { SECOND_MS } from '../tools/time'
-
 export const ACTIVITY_SAMPLE_COUNT = 16
 
 /** Keeps the message rate, per second, of a receiver's most recent polls. */
 export function createActivityMeter() {
   let samples = []
-  let previousReading = null
   let missedPollCount = 0
 
   function addSample(rate) {
@@ -15,17 +12,17 @@ export function createActivityMeter() {
   return {
     getSamples: () => samples,
 
-    recordDocument({ messageCount, reports }, monotonicMs) {
+    /** `previousDocument` is null for the first document of a receiver. */
+    recordDocument({ now, messageCount, reports }, previousDocument) {
+      missedPollCount = 0
       if (messageCount === null) {
         // Without a counter, each reported aircraft stands for one message.
         addSample(reports.length)
-      } else if (previousReading && monotonicMs > previousReading.monotonicMs) {
-        const elapsedSec = (monotonicMs - previousReading.monotonicMs) / SECOND_MS
+      } else if (previousDocument && now > previousDocument.now) {
         // The counter restarts from 0 with the decoder.
-        addSample(Math.max(0, messageCount - previousReading.messageCount) / elapsedSec)
+        const newMessageCount = Math.max(0, messageCount - previousDocument.messageCount)
+        addSample(newMessageCount / (now - previousDocument.now))
       }
-      previousReading = messageCount === null ? null : { messageCount, monotonicMs }
-      missedPollCount = 0
     },
 
     /** A healthy decoder occasionally repeats one document, so a single miss adds no sample. */

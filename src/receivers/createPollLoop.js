@@ -42,7 +42,7 @@ export function createPollLoop({ fetch, clock, address, onDocument, onStatusChan
 
   /** Returns whether `document` holds new data. */
   function recordDocument(document) {
-    const isNew = previousDocument === null || !isRepeatedDocument(previousDocument, document)
+    const isNew = !isRepeatedDocument(previousDocument, document)
     const success = { lastError: null, failureCount: 0 }
     retryIndex = 0
     if (!isNew) {
@@ -51,8 +51,8 @@ export function createPollLoop({ fetch, clock, address, onDocument, onStatusChan
       return false
     }
 
+    activityMeter.recordDocument(document, previousDocument)
     previousDocument = document
-    activityMeter.recordDocument(document, clock.getMonotonicMs())
     restartStaleTimer()
     updateState({
       ...success,

@@ -96,7 +96,8 @@ describe('receiver status', () => {
   })
 
   it('shows no negative message rate when the decoder restarts', async () => {
-    const harness = createPollerHarness({ respond: repeatDocument })
+    const respond = () => ({ body: buildFeedDocument({ now: 0, messages: 50000 }) })
+    const harness = createPollerHarness({ respond })
     harness.respond = () => ({})
     await harness.clock.advance(2000)
     expect(harness.statuses.roof.activity).toEqual([0, 100])

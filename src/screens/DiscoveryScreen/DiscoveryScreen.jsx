@@ -6,7 +6,15 @@ import { findReceiverOfFeed } from '../../receivers'
 import { selectStoredReceivers } from '../../store/receivers'
 import { commonStyles } from '../../styles/commonStyles'
 import { COLORS } from '../../styles/tokens'
-import { AppButton, AppText, Screen, ScreenContent, SectionHeader, StackHeader } from '../../ui'
+import {
+  AppButton,
+  AppText,
+  IconButton,
+  Screen,
+  ScreenContent,
+  SectionHeader,
+  StackHeader
+} from '../../ui'
 import { FeedCard } from './components/FeedCard'
 import { ScanProblem } from './components/ScanProblem'
 import { ScanProgress } from './components/ScanProgress'
@@ -32,7 +40,12 @@ export function DiscoveryScreen({ navigation }) {
     phase === 'scanning' ? (
       <AppButton mode="text" label={t('receivers.discovery.stop')} onPress={cancelScan} />
     ) : (
-      <AppButton mode="text" label={t('receivers.discovery.scanAgain')} onPress={startScan} />
+      <IconButton
+        icon="refresh"
+        color={COLORS.primary}
+        label={t('receivers.discovery.scanAgain')}
+        onPress={startScan}
+      />
     )
   const footer = (
     <AppButton

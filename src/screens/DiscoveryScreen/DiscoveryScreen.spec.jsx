@@ -19,7 +19,7 @@ async function renderDiscovery({
 } = {}) {
   const options = { roof: { host: '127.0.0.42', port: 8080, ...roof }, isStored, device }
   const rendered = await renderReceiversScreen(options)
-  pressButton(isStored ? 'Find' : 'Find receiver')
+  await pressButton(isStored ? 'Find' : 'Find receiver')
   await rendered.app.advanceClock(durationMs)
   return rendered
 }
@@ -34,14 +34,14 @@ describe('results', () => {
 
   it('opens a feed in the editor', async () => {
     await renderDiscovery()
-    pressButton(FEED_NAME)
+    await pressButton(FEED_NAME)
     expect(screen.getByLabelText('Host or IP address')).toHaveDisplayValue('127.0.0.42')
   })
 
   it('leaves no Discovery screen below Receivers after Save', async () => {
     await renderDiscovery()
-    pressButton(FEED_NAME)
-    pressButton('Save')
+    await pressButton(FEED_NAME)
+    await pressButton('Save')
     expect(screen.queryByText('Scan complete', { includeHiddenElements: true })).toBeNull()
   })
 
@@ -52,7 +52,7 @@ describe('results', () => {
 
   it('sends no more requests after Stop', async () => {
     const { app } = await renderDiscovery({ durationMs: 500 })
-    pressButton('Stop')
+    await pressButton('Stop')
     const requestCount = app.listRequestedUrls().length
     await app.advanceClock(SCAN_DURATION_MS)
     expect(app.listRequestedUrls().length - requestCount).toBe(0)

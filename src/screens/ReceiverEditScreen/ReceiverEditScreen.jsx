@@ -45,6 +45,8 @@ export function ReceiverEditScreen({ navigation, route: { params } }) {
   const { test, startTest } = useReceiverTest(form.address)
 
   const scrollToFields = () => scrollViewRef.current.scrollTo({ y: 0 })
+  const scrollToResult = ({ nativeEvent }) =>
+    scrollViewRef.current.scrollTo({ y: nativeEvent.layout.y })
 
   function handleTest() {
     Keyboard.dismiss()
@@ -111,7 +113,7 @@ export function ReceiverEditScreen({ navigation, route: { params } }) {
           />
         </ListCard>
         {test && test.phase !== 'running' && (
-          <View onLayout={() => scrollViewRef.current.scrollToEnd()}>
+          <View onLayout={scrollToResult}>
             {test.phase === 'passed' ? (
               <TestPassedCard reports={test.reports} durationMs={test.durationMs} />
             ) : (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
 
 import { pressButton, renderReceiversScreen } from '../../../dev/testing/renderReceiversScreen'
 import { SECOND_MS } from '../../tools/time'
@@ -9,19 +9,19 @@ const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(la
 
 async function renderNewReceiver(options) {
   const rendered = await renderReceiversScreen({ isStored: false, ...options })
-  pressButton('Enter address')
+  await pressButton('Enter address')
   return rendered
 }
 
 async function renderStoredReceiver() {
   const rendered = await renderReceiversScreen()
-  fireEvent.press(screen.getByText('127.0.0.1:8080'))
+  await fireEventAsync.press(screen.getByText('127.0.0.1:8080'))
   return rendered
 }
 
 async function testAddress(app, address, durationMs = SECOND_MS) {
   fillField(HOST, address)
-  pressButton('Test')
+  await pressButton('Test')
   await app.advanceClock(durationMs)
 }
 
@@ -43,7 +43,7 @@ describe('fields', () => {
     await renderNewReceiver()
     fillField('Name', '')
     fillField('Port', '70000')
-    pressButton('Save')
+    await pressButton('Save')
     expect(screen.getAllByRole('alert').map(({ props }) => props.children)).toEqual([
       'Give it a name.',
       "Enter the receiver's address.",
@@ -53,16 +53,16 @@ describe('fields', () => {
 
   it('rejects the host and port of another receiver', async () => {
     await renderReceiversScreen()
-    pressButton('Add receiver')
+    await pressButton('Add receiver')
     fillField(HOST, '127.0.0.1')
-    pressButton('Save')
+    await pressButton('Save')
     expect(screen.getByText('Rooftop already uses this host and port.')).toBeOnTheScreen()
   })
 
   it('polls at the saved interval', async () => {
     const { app, roof } = await renderStoredReceiver()
-    pressButton('Longer interval')
-    pressButton('Save')
+    await pressButton('Longer interval')
+    await pressButton('Save')
     await app.advanceClock(SECOND_MS)
     const requestCount = roof.getRequestCount()
     await app.advanceClock(6 * SECOND_MS)
@@ -93,7 +93,7 @@ describe('Test', () => {
   it('applies the known endpoint that answers instead', async () => {
     const { app } = await renderNewReceiver()
     await testAddress(app, '127.0.0.1:9999', 8 * SECOND_MS)
-    pressButton('Use this address')
+    await pressButton('Use this address')
     await app.advanceClock(SECOND_MS)
     expect(screen.getByLabelText('Port')).toHaveDisplayValue('8080')
     expect(screen.getByText('3 aircraft')).toBeOnTheScreen()
@@ -102,7 +102,7 @@ describe('Test', () => {
   it('links to system settings when iOS denies the local network', async () => {
     const { app } = await renderNewReceiver({ device: { isLocalNetworkAllowed: false } })
     await testAddress(app, '127.0.0.1')
-    pressButton('Open settings')
+    await pressButton('Open settings')
     expect(app.getDevice().settingsOpenCount).toBe(1)
   })
 })
@@ -111,28 +111,28 @@ describe('leaving', () => {
   it('returns to the list with the saved name', async () => {
     await renderStoredReceiver()
     fillField('Name', 'Attic')
-    pressButton('Save')
+    await pressButton('Save')
     expect(screen.getByRole('button', { name: 'Options for Attic' })).toBeOnTheScreen()
   })
 
   it('asks before discarding edits', async () => {
     await renderStoredReceiver()
     fillField('Name', 'Attic')
-    pressButton('Back')
+    await pressButton('Back')
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
   })
 
   it('does not ask without edits', async () => {
     await renderStoredReceiver()
-    pressButton('Back')
+    await pressButton('Back')
     expect(screen.queryByText('Edit receiver')).toBeNull()
   })
 
   it('returns to the list after deleting an edited receiver', async () => {
     await renderStoredReceiver()
     fillField('Name', 'Attic')
-    pressButton('Delete receiver')
-    pressButton('Delete')
+    await pressButton('Delete receiver')
+    await pressButton('Delete')
     expect(screen.getByText('No receivers yet')).toBeOnTheScreen()
   })
 })

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 
 import {
   openReceiversScreen,
@@ -10,9 +10,9 @@ import { SECOND_MS } from '../../tools/time'
 const DENVER = { lat: 39.85, lon: -104.68 }
 const HOME_OFFER_TITLE = "Use this receiver's location as Home?"
 
-function selectMenuItem(name) {
-  pressButton('Options for Rooftop')
-  fireEvent.press(screen.getByRole('menuitem', { name }))
+async function selectMenuItem(name) {
+  await pressButton('Options for Rooftop')
+  await fireEventAsync.press(screen.getByRole('menuitem', { name }))
 }
 
 async function renderOfflineReceiver(device) {
@@ -50,7 +50,7 @@ describe('status', () => {
     roof.setBehavior({ isStopped: true })
     await app.advanceClock(20 * SECOND_MS)
     await app.restart()
-    openReceiversScreen()
+    await openReceiversScreen()
     expect(screen.getByText('20 s ago')).toBeOnTheScreen()
   })
 
@@ -64,14 +64,14 @@ describe('actions', () => {
   it('reconnects on Retry without waiting for the backoff', async () => {
     const { app, roof } = await renderOfflineReceiver()
     roof.setBehavior({ isStopped: false })
-    pressButton('Retry')
+    await pressButton('Retry')
     await app.advanceClock(SECOND_MS)
     expect(screen.getByText('Connected')).toBeOnTheScreen()
   })
 
   it('stops polling a disabled receiver', async () => {
     const { app, roof } = await renderReceiversScreen()
-    selectMenuItem('Disable')
+    await selectMenuItem('Disable')
     const requestCount = roof.getRequestCount()
     await app.advanceClock(5 * SECOND_MS)
     expect(roof.getRequestCount() - requestCount).toBe(0)
@@ -79,8 +79,8 @@ describe('actions', () => {
 
   it('resumes polling on Enable', async () => {
     const { app } = await renderReceiversScreen()
-    selectMenuItem('Disable')
-    pressButton('Enable')
+    await selectMenuItem('Disable')
+    await pressButton('Enable')
     await app.advanceClock(SECOND_MS)
     expect(screen.getByText('Connected')).toBeOnTheScreen()
   })
@@ -90,8 +90,8 @@ describe('actions', () => {
     ['Cancel', '127.0.0.1:8080']
   ])('after %s in the deletion dialog shows "%s"', async (buttonName, expectedText) => {
     await renderReceiversScreen()
-    selectMenuItem('Delete')
-    pressButton(buttonName)
+    await selectMenuItem('Delete')
+    await pressButton(buttonName)
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
 })
@@ -99,7 +99,7 @@ describe('actions', () => {
 describe('causes on the device', () => {
   it('links to system settings on iOS when no receiver accepts a connection', async () => {
     const { app } = await renderOfflineReceiver({ os: 'ios' })
-    pressButton('Open settings')
+    await pressButton('Open settings')
     expect(app.getDevice().settingsOpenCount).toBe(1)
   })
 
@@ -121,7 +121,7 @@ describe('Home from receiver.json', () => {
       settings: { home: null }
     })
     await app.advanceClock(SECOND_MS)
-    pressButton('Set as Home')
+    await pressButton('Set as Home')
     await app.restart()
     const storedSlices = JSON.parse(await app.platform.settingsStorage.getItem('persist:root'))
     expect(JSON.parse(storedSlices.settings).home).toEqual({ ...DENVER, elevationFt: 5431 })

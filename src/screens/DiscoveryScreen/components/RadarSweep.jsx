@@ -20,10 +20,19 @@ const RING_RADII = [40, 76, RADIUS]
 const ROTATION_DURATION_MS = 3000
 const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5))
 
-// SVG has no conic gradient, so the trail is a stack of ever wider translucent sectors.
-const TRAIL_SECTOR_PATHS = Array.from({ length: 24 }, (_, index) =>
-  arc()({ innerRadius: 0, outerRadius: RADIUS, startAngle: -0.06 * (index + 1), endAngle: 0 })
-)
+const TRAIL_SECTOR_COUNT = 30
+const TRAIL_SECTOR_ANGLE_RAD = 0.05
+
+// SVG has no conic gradient, so the trail is a fan of sectors that fade out.
+const TRAIL_SECTORS = Array.from({ length: TRAIL_SECTOR_COUNT }, (_, index) => ({
+  path: arc()({
+    innerRadius: 0,
+    outerRadius: RADIUS,
+    startAngle: -TRAIL_SECTOR_ANGLE_RAD * (index + 1),
+    endAngle: -TRAIL_SECTOR_ANGLE_RAD * index
+  }),
+  opacity: 0.26 * (1 - index / TRAIL_SECTOR_COUNT) ** 1.5
+}))
 
 /** A decorative radar scope with one dot for each of `feeds`. */
 export function RadarSweep({ size, isSweeping, feeds }) {
@@ -71,8 +80,8 @@ const Beam = memo(function Beam({ size }) {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
       <Svg width={size} height={size} viewBox={VIEW_BOX}>
-        {TRAIL_SECTOR_PATHS.map((path) => (
-          <Path key={path} d={path} fill={COLORS.primary} opacity={0.012} />
+        {TRAIL_SECTORS.map(({ path, opacity }) => (
+          <Path key={path} d={path} fill={COLORS.primary} opacity={opacity} />
         ))}
         <Line y2={-RADIUS} stroke={COLORS.primary} strokeWidth={2} />
       </Svg>

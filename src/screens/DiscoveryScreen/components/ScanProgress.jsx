@@ -11,14 +11,16 @@ const RADAR_HEIGHT_FRACTION = 0.265
 
 export function ScanProgress({ scan: { phase, checkedCount, hostCount, feeds } }) {
   const { t } = useTranslation()
-  const { height, isShort } = useLayout()
+  const { height, isShort, hasLargeText } = useLayout()
   const radarSize = Math.min(MAX_RADAR_SIZE, Math.round(height * RADAR_HEIGHT_FRACTION))
   const percentage = hostCount ? Math.round((100 * checkedCount) / hostCount) : 0
   const title = t(`receivers.discovery.${phase}`)
 
   return (
     <View style={[styles.container, isShort && styles.sideBySide]}>
-      <RadarSweep size={radarSize} isSweeping={phase === 'scanning'} feeds={feeds} />
+      {!hasLargeText && (
+        <RadarSweep size={radarSize} isSweeping={phase === 'scanning'} feeds={feeds} />
+      )}
       <View style={styles.text}>
         <AppText
           variant="title"

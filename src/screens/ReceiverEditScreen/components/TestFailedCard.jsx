@@ -21,13 +21,13 @@ export function TestFailedCard({ test: { phase, failure, alternative }, onUseAlt
   if (phase === 'probing') return <Notice {...noticeProps} message={t('receivers.test.probing')} />
 
   if (alternative) {
-    const { address, endpoint, document } = alternative
+    const { address, document } = alternative
     const aircraft = t('common.aircraftCount', { count: document.reports.length })
     return (
       <Notice
         {...noticeProps}
         tone="warning"
-        message={t('receivers.test.alternative', { ...endpoint, aircraft })}
+        message={t('receivers.test.alternative', { ...address, aircraft })}
       >
         <AppButton
           mode="text"

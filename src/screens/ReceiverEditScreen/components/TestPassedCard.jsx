@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -34,12 +34,25 @@ function selectPreviewRows(reports, home) {
     .slice(0, PREVIEW_ROW_COUNT)
 }
 
+/** Returns a function that names the silhouette of one of `rows`. Most receivers send no type. */
+function useSilhouetteLookup(rows) {
+  const { reference } = useServices()
+  const [airframes, setAirframes] = useState(null)
+
+  useEffect(() => {
+    reference?.lookUpAirframes(rows.map(({ hex }) => hex)).then(setAirframes)
+  }, [reference, rows])
+
+  return ({ hex, typeCode, category }) =>
+    reference?.getSilhouette(typeCode ?? airframes?.get(hex)?.typeCode, category) ?? 'unknown'
+}
+
 export function TestPassedCard({ reports, durationMs }) {
   const { t } = useTranslation()
   const { formatAltitude, formatMeasurement } = useFormatters()
-  const { reference } = useServices()
   const home = useSelector(selectStoredHome)
   const rows = useMemo(() => selectPreviewRows(reports, home), [reports, home])
+  const getSilhouette = useSilhouetteLookup(rows)
 
   return (
     <Card tone="success" style={styles.card}>
@@ -56,7 +69,7 @@ export function TestPassedCard({ reports, durationMs }) {
           <View key={index} accessible style={styles.row}>
             <View style={styles.silhouette}>
               <Silhouette
-                name={reference?.getSilhouette(row.typeCode, row.category) ?? 'unknown'}
+                name={getSilhouette(row)}
                 color={getAltitudeColor(row.altFt, row.isOnGround)}
                 trackDeg={row.trackDeg}
                 size={24}

@@ -56,7 +56,7 @@ export function HomeOffer({ receivers }) {
         label={t('receivers.homeOffer.decline')}
         onPress={() => setIsDeclined(true)}
       />
-      <AppButton mode="tonal" label={t('receivers.homeOffer.accept')} onPress={acceptOffer} />
+      <AppButton mode="text" label={t('receivers.homeOffer.accept')} onPress={acceptOffer} />
     </Notice>
   )
 }

@@ -75,6 +75,12 @@ export function ReceiverCard({ receiver, status = INITIAL_STATUS, isSample, isPa
     return !isPaused && <ActivityBars samples={status.activity ?? []} color={color} />
   }
 
+  const address = (
+    <AppText variant={isSample ? 'caption' : 'monoCaption'} style={styles.address}>
+      {isSample ? t('receivers.card.sampleTraffic') : formatHostAndPort(receiver)}
+    </AppText>
+  )
+
   // The card is not one accessibility element, which would hide its buttons. Its menu has Edit.
   return (
     <Card
@@ -93,9 +99,7 @@ export function ReceiverCard({ receiver, status = INITIAL_STATUS, isSample, isPa
             </AppText>
             <Badge label={t(badgeKey)} color={color} />
           </View>
-          <AppText variant={isSample ? 'caption' : 'monoCaption'} style={styles.address}>
-            {isSample ? t('receivers.card.sampleTraffic') : formatHostAndPort(receiver)}
-          </AppText>
+          {!hasLargeText && address}
         </View>
         {!isSample && (
           <View style={styles.menu}>
@@ -103,6 +107,7 @@ export function ReceiverCard({ receiver, status = INITIAL_STATUS, isSample, isPa
           </View>
         )}
       </View>
+      {hasLargeText && address}
       <View style={!hasLargeText && styles.indented}>
         <View style={styles.stats}>
           <Stat

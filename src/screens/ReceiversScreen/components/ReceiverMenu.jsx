@@ -26,37 +26,44 @@ export function ReceiverMenu({ receiver, onEdit, onToggleEnabled }) {
     }
   ]
 
+  const button = (
+    <IconButton
+      icon="dots-vertical"
+      label={t('receivers.card.options', { name: receiver.name })}
+      color={COLORS.textMuted}
+      onPress={() => setIsOpen(true)}
+    />
+  )
+
+  // A closed Paper menu runs its closing animation and takes the focus when it mounts.
   return (
     <>
-      <Menu
-        visible={isOpen}
-        onDismiss={() => setIsOpen(false)}
-        overlayAccessibilityLabel={t('receivers.card.closeOptions')}
-        contentStyle={styles.menu}
-        anchor={
-          <IconButton
-            icon="dots-vertical"
-            label={t('receivers.card.options', { name: receiver.name })}
-            color={COLORS.textMuted}
-            onPress={() => setIsOpen(true)}
-          />
-        }
-      >
-        {items.map(({ icon, title, onPress }) => (
-          <ListRow
-            key={icon}
-            role="menuitem"
-            icon={icon}
-            title={title}
-            right={null}
-            style={styles.item}
-            onPress={() => {
-              setIsOpen(false)
-              onPress()
-            }}
-          />
-        ))}
-      </Menu>
+      {isOpen ? (
+        <Menu
+          visible
+          anchor={button}
+          onDismiss={() => setIsOpen(false)}
+          overlayAccessibilityLabel={t('receivers.card.closeOptions')}
+          contentStyle={styles.menu}
+        >
+          {items.map(({ icon, title, onPress }) => (
+            <ListRow
+              key={icon}
+              role="menuitem"
+              icon={icon}
+              title={title}
+              right={null}
+              style={styles.item}
+              onPress={() => {
+                setIsOpen(false)
+                onPress()
+              }}
+            />
+          ))}
+        </Menu>
+      ) : (
+        button
+      )}
       {isConfirmingDeletion && (
         <DeleteReceiverDialog
           receiver={receiver}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { formatReceiverFailure, useFormatters } from '../../../i18n'
 import { COLORS } from '../../../styles/tokens'
+import { SECOND_MS } from '../../../tools/time'
 import { AppText, RECEIVER_STATUS_COLORS } from '../../../ui'
 
 /** Why a stale or offline receiver has no data, and when it is polled next. */
@@ -13,7 +14,8 @@ export function ReceiverProblem({ status: { status, lastError, nextRetryAt }, no
   function getExplanation() {
     if (!lastError) return t('receivers.card.noNewData')
     if (nextRetryAt === null) return t('receivers.card.retrying')
-    return t('receivers.card.retryIn', { duration: formatDuration(nextRetryAt - nowMs) })
+    const duration = formatDuration(Math.max(SECOND_MS, nextRetryAt - nowMs))
+    return t('receivers.card.retryIn', { duration })
   }
 
   return (
