@@ -59,7 +59,6 @@ export async function homeOffer({ app, page, capture }) {
 
 export async function demo({ app, page, capture }) {
   await openReceivers({ app, page }, { receivers: [await app.startReceiver()], demo: true })
-  await app.advanceClock(16 * SECOND_MS)
   await capture('demo')
 }
 
