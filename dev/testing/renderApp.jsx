@@ -12,6 +12,11 @@ import { createStoredItems } from './storedState'
 
 const PERSIST_DELAY_MS = 50
 
+/** Lets redux-persist, which writes one slice per real timer tick, finish its writes. */
+export function waitForPersistence() {
+  return act(() => delay(PERSIST_DELAY_MS))
+}
+
 function applyWindowSize({ size, fontScale }) {
   const { width, height } = DEVICE_SIZES[size]
   const metrics = { width, height, fontScale, scale: 2 }
@@ -69,8 +74,7 @@ export async function renderApp({
 
     /** Unmounts the app and launches it again on the same storage. */
     async restart() {
-      // redux-persist writes one slice per real timer tick.
-      await act(() => delay(PERSIST_DELAY_MS))
+      await waitForPersistence()
       view.unmount()
       await clock.advance(0)
       await launchApp()

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit'
 import { shallowEqual } from 'react-redux'
 
-import { archiveLogbook, cancelRestore, deleteDemoLogbook, openLogbook } from '../logbook'
+import { archiveLogbook, deleteDemoLogbook, openLogbook } from '../logbook'
 import { openReference } from '../reference'
 import { selectHome, selectIsDemo } from '../store/settings'
 import { clearTraffic } from '../store/traffic'
@@ -100,8 +100,6 @@ export function createSession({ platform, store, persistor, i18n }) {
       referencePromise = loadReference(database)
       unsubscribers = [observeDevice({ platform, store, persistor }), store.subscribe(followMode)]
       followMode()
-      // Removes a backup that was staged when the app was killed. A failure only wastes storage.
-      runExclusively(() => cancelRestore(database)).catch(() => {})
     },
 
     stop() {

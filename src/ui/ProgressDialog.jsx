@@ -23,11 +23,11 @@ export function ProgressDialog({ title, fraction, onCancel }) {
           style={styles.bar}
         />
       </View>
-      {fraction !== null && (
-        <AppText variant="caption">
-          {t('common.percent', { percent: Math.floor(fraction * 100) })}
-        </AppText>
-      )}
+      <AppText variant="caption">
+        {fraction === null
+          ? t('common.pleaseWait')
+          : t('common.percent', { percent: Math.floor(fraction * 100) })}
+      </AppText>
     </AppDialog>
   )
 }

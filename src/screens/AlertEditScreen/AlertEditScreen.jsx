@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import {
@@ -20,7 +20,8 @@ import {
   Notice,
   Screen,
   ScreenContent,
-  StackHeader
+  StackHeader,
+  useScrollTarget
 } from '../../ui'
 import { KindPicker } from './components/KindPicker'
 import { RuleFields } from './components/RuleFields'
@@ -36,6 +37,7 @@ export function AlertEditScreen({ navigation, route }) {
   const home = useSelector(selectHome)
   const { inputs, errors, rule, isDuplicate, hasChanges, setKind, setInput } =
     useRuleForm(storedRule)
+  const { scrollRef, onTargetLayout, scrollToTarget } = useScrollTarget()
   const [isSubmitted, setIsSubmitted] = useState(false)
 
   function handleKindChange(kind) {
@@ -45,10 +47,14 @@ export function AlertEditScreen({ navigation, route }) {
 
   function handleSave() {
     setIsSubmitted(true)
-    if (isDuplicate) dispatch(showToast({ message: t('alerts.edit.duplicate') }))
-    if (!rule || isDuplicate) return
-    dispatch(saveAlertRule(rule))
-    navigation.popTo('Alerts')
+    if (!rule) {
+      scrollToTarget()
+    } else if (isDuplicate) {
+      dispatch(showToast({ message: t('alerts.edit.duplicate') }))
+    } else {
+      dispatch(saveAlertRule(rule))
+      navigation.popTo('Alerts')
+    }
   }
 
   function handleDelete() {
@@ -73,13 +79,16 @@ export function AlertEditScreen({ navigation, route }) {
         }
       />
       <ScreenContent
+        ref={scrollRef}
         contentStyle={styles.content}
         footer={
           <AppButton label={t('common.save')} onPress={handleSave} style={commonStyles.fill} />
         }
       >
         <KindPicker value={inputs.kind} onChange={handleKindChange} />
-        <RuleFields inputs={inputs} errors={isSubmitted ? errors : {}} onChange={setInput} />
+        <View onLayout={onTargetLayout} style={styles.content}>
+          <RuleFields inputs={inputs} errors={isSubmitted ? errors : {}} onChange={setInput} />
+        </View>
         <RuleSummary kind={inputs.kind} rule={rule} />
         {!home && requiresHome(inputs.kind) && (
           <Notice

@@ -15,7 +15,8 @@ import {
   ScreenContent,
   StackHeader,
   useDeviceLocation,
-  useLayout
+  useLayout,
+  useScrollTarget
 } from '../../ui'
 import { HomeFields } from './components/HomeFields'
 import { LocationFailureNotice } from './components/LocationFailureNotice'
@@ -31,6 +32,7 @@ export function HomeLocationScreen({ navigation }) {
   const storedHome = useSelector(selectStoredHome)
   const form = useHomeForm()
   const mapRef = useRef(null)
+  const { scrollRef, onTargetLayout, scrollToTarget } = useScrollTarget()
   const [isSubmitted, setIsSubmitted] = useState(false)
   const [isSaved, setIsSaved] = useState(false)
 
@@ -46,7 +48,10 @@ export function HomeLocationScreen({ navigation }) {
 
   function handleSave() {
     setIsSubmitted(true)
-    if (!form.home) return
+    if (!form.home) {
+      scrollToTarget()
+      return
+    }
     dispatch(updateSettings({ home: form.home }))
     setIsSaved(true)
   }
@@ -74,6 +79,7 @@ export function HomeLocationScreen({ navigation }) {
         {isLandscape && map}
         <View style={isLandscape ? styles.sideForm : commonStyles.fill}>
           <ScreenContent
+            ref={scrollRef}
             contentStyle={styles.content}
             footer={
               <AppButton label={t('common.save')} onPress={handleSave} style={commonStyles.fill} />
@@ -81,12 +87,14 @@ export function HomeLocationScreen({ navigation }) {
           >
             {failure && <LocationFailureNotice failure={failure} />}
             {!isLandscape && map}
-            <HomeFields
-              inputs={form.inputs}
-              errors={isSubmitted ? form.errors : {}}
-              elevationAirport={form.elevationAirport}
-              onChange={handleInputs}
-            />
+            <View onLayout={onTargetLayout} style={styles.content}>
+              <HomeFields
+                inputs={form.inputs}
+                errors={isSubmitted ? form.errors : {}}
+                elevationAirport={form.elevationAirport}
+                onChange={handleInputs}
+              />
+            </View>
           </ScreenContent>
         </View>
       </View>

@@ -5,8 +5,8 @@ import { useDispatch } from 'react-redux'
 
 import { updateSettings } from '../../store/settings'
 import { commonStyles } from '../../styles/commonStyles'
-import { COLORS, SIZES } from '../../styles/tokens'
-import { AppText, Screen, ScreenContent, useLayout } from '../../ui'
+import { COLORS } from '../../styles/tokens'
+import { AppText, Screen, ScreenContent, useLayout, useScrollTarget } from '../../ui'
 import { DisclaimerCard } from './components/DisclaimerCard'
 import { HomeCard } from './components/HomeCard'
 import { SetupButtons } from './components/SetupButtons'
@@ -16,13 +16,17 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { isLandscape } = useLayout()
+  const { scrollRef, onTargetLayout, scrollToTarget } = useScrollTarget()
   const [isAccepted, setIsAccepted] = useState(false)
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false)
 
   /** Opens the tabs, with the screen `routeName` above them. */
   function handleContinue({ routeName, demo = false }) {
     setHasTriedToContinue(true)
-    if (!isAccepted) return
+    if (!isAccepted) {
+      scrollToTarget()
+      return
+    }
     dispatch(updateSettings({ disclaimerAccepted: true, demo }))
     const routes = ['Tabs', routeName].filter(Boolean).map((name) => ({ name }))
     navigation.reset({ index: routes.length - 1, routes })
@@ -30,7 +34,7 @@ export function WelcomeScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenContent contentStyle={isLandscape ? styles.columns : styles.column}>
+      <ScreenContent ref={scrollRef} contentStyle={isLandscape ? styles.columns : styles.column}>
         <View style={isLandscape ? styles.sideIntroduction : styles.introduction}>
           <WelcomeArtwork />
           <AppText
@@ -45,7 +49,7 @@ export function WelcomeScreen({ navigation }) {
             {t('welcome.tagline')}
           </AppText>
         </View>
-        <View style={[styles.form, isLandscape && commonStyles.fill]}>
+        <View onLayout={onTargetLayout} style={[styles.form, isLandscape && commonStyles.fill]}>
           <DisclaimerCard
             isAccepted={isAccepted}
             hasError={hasTriedToContinue && !isAccepted}
@@ -64,6 +68,6 @@ const styles = StyleSheet.create({
   columns: { maxWidth: 900, flexDirection: 'row', alignItems: 'center', gap: 24 },
   introduction: { flexGrow: 1, maxHeight: 520, justifyContent: 'center' },
   sideIntroduction: { flex: 0.8, alignSelf: 'stretch', justifyContent: 'center' },
-  tagline: { textAlign: 'center', fontSize: 15, lineHeight: 22, paddingBottom: SIZES.margin },
+  tagline: { marginTop: 4, textAlign: 'center', fontSize: 15, lineHeight: 22, paddingBottom: 12 },
   form: { gap: 8, paddingTop: 8 }
 })
