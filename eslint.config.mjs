@@ -86,7 +86,7 @@ export default defineConfig([
     }
   },
   {
-    files: ['*.config.{js,mjs}', '{bench,dev,e2e,scripts}/**', ...TEST_FILES],
+    files: ['*.config.{js,mjs}', '{.ci,bench,dev,e2e,scripts}/**', ...TEST_FILES],
     languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } }
   },
   { files: ['src/mapPage/**'], languageOptions: { globals: globals.browser } },

@@ -4,7 +4,7 @@ import { splitRecording } from './splitRecording'
 
 describe('splitRecording', () => {
   it('splits gzip JSON Lines and skips blank lines', () => {
-    expect(splitRecording('a.jsonl.gz', gzipSync('{}\n\n[]\n'))).toEqual(['{}', '[]'])
+    expect(splitRecording('a.jsonl.gz', gzipSync('{}\r\n\n[]\r'))).toEqual(['{}', '[]'])
   })
 
   it('keeps a .json file whole, without its byte order mark', () => {

@@ -27,7 +27,9 @@ export function buildReferenceStub({ airframes = {}, routes = {} } = {}) {
   const unknownAirframe = { registration: null, typeCode: null, operator: null, military: false }
   const findAirframes = (hexes) =>
     new Map(hexes.map((hex) => [hex, { ...unknownAirframe, ...airframes[hex] }]))
-  const findRoutes = (callsigns) => new Map(callsigns.map((key) => [key, routes[key] ?? null]))
+  const stopsByCallsign = new Map(Object.entries(routes))
+  const findRoutes = (callsigns) =>
+    new Map(callsigns.map((callsign) => [callsign, stopsByCallsign.get(callsign) ?? null]))
   return {
     findAirframes,
     findRoutes,

@@ -1,3 +1,5 @@
+import fc from 'fast-check'
+
 import { setUpPipelineHarness } from '../../dev/testing/createPipelineHarness'
 import { buildRow, getPosition, HOME } from '../../dev/testing/trafficFixtures'
 import { createTrafficProcessor } from '.'
@@ -65,6 +67,27 @@ describe('writes', () => {
       { originId: 1, sectorIndex: 0 },
       { originId: 2, sectorIndex: 36 }
     ])
+  })
+
+  it('accept every row that the parser accepts', async () => {
+    const text = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom('\0', '\ud800', '"*', "');", '__proto__')
+    )
+    const getNumber = (limit) => fc.double({ min: -limit, max: limit })
+    const rowArbitrary = fc.record({
+      hex: fc.constantFrom('000000', '4840d6', '~ffffff'),
+      ...{ flight: text, r: text, t: text, category: text },
+      ...{ lat: getNumber(90), lon: getNumber(180), track: getNumber(360), seen: getNumber(60) },
+      ...{ alt_baro: getNumber(1e6), baro_rate: getNumber(1e6), gs: getNumber(2000) }
+    })
+    const harness = await createHarness()
+    for (const rows of fc.sample(fc.array(rowArbitrary), { seed: 1, numRuns: 60 })) {
+      await harness.receive(rows)
+      await harness.advanceSeconds(5)
+    }
+    await harness.advanceSeconds(600)
+    expect(harness.loggingChanges).toEqual([])
   })
 
   it('do not delay live traffic while one is slow', async () => {

@@ -5,7 +5,8 @@ const MILITARY_FLAG = 1
 
 const HEX_PATTERN = /^~?[0-9a-f]{6}$/
 const SQUAWK_PATTERN = /^[0-7]{4}$/
-const PLACEHOLDER_CALLSIGN_PATTERN = /^0+$|[@?]/
+// All zeros, a decoder's substitute for an invalid character, or a control character.
+const PLACEHOLDER_CALLSIGN_PATTERN = /^0+$|[@?]|[^ -\uffff]/
 
 export function isAircraftRow(row) {
   return typeof row?.hex === 'string'

@@ -56,7 +56,7 @@ describe('parseAircraftRow', () => {
     }
   )
 
-  it.each(['', '        ', '00000000', '@@@@@@@@', 'KL?123'])(
+  it.each(['', '        ', '00000000', '@@@@@@@@', 'KL?123', 'KLM1\0'])(
     'has no callsign for %j',
     (flight) => {
       expect(parseFields({ flight }).callsign).toBeNull()
