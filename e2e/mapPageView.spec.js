@@ -5,6 +5,24 @@ import { SCREEN_CENTER, expect, expectNear, test } from './support/mapPageFixtur
 const SHEET_INSETS = { top: 100, right: 0, bottom: 444, left: 0 }
 // At this zoom, a pixel is 0.001373° of longitude.
 const PICKER_OPTIONS = { initialCenter: { ...MAP_HOME, zoom: 10 } }
+// 40 pixels from Home at that zoom.
+const EAST_OF_HOME = { lon: MAP_HOME.lon + 0.05492 }
+
+async function pinchMap(page, startRadiusPx, endRadiusPx) {
+  const session = await page.context().newCDPSession(page)
+  const dispatchTouch = (type, offsetsY) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsetsY.map((offset, id) => ({
+        id,
+        x: SCREEN_CENTER.x,
+        y: SCREEN_CENTER.y + offset
+      }))
+    })
+  await dispatchTouch('touchStart', [-startRadiusPx, startRadiusPx])
+  await dispatchTouch('touchMove', [-endRadiusPx, endRadiusPx])
+  await dispatchTouch('touchEnd', [])
+}
 
 async function dragMap(page, offsetX) {
   await page.mouse.move(SCREEN_CENTER.x, 200)
@@ -73,10 +91,15 @@ test('keeps its centre when the screen rotates', async ({ page, openMap }) => {
 })
 
 test('draws again after a double-tap zoom', async ({ page, openMap }) => {
-  const aircraft = [{ lon: MAP_HOME.lon + 0.05492 }]
-  const map = await openMap({ aircraft, options: PICKER_OPTIONS })
+  const map = await openMap({ aircraft: [EAST_OF_HOME], options: PICKER_OPTIONS })
   await page.mouse.dblclick(SCREEN_CENTER.x, SCREEN_CENTER.y)
   await expect.poll(map.getIcons).toEqual([expectNear({ x: 275, y: 422 })])
+})
+
+test('draws at the new zoom after a pinch', async ({ page, openMap }) => {
+  const map = await openMap({ aircraft: [EAST_OF_HOME], options: PICKER_OPTIONS })
+  await pinchMap(page, 40, 120)
+  await expect.poll(map.getIcons).toEqual([expectNear({ x: 315, y: 422 })])
 })
 
 test.describe('with reduced motion', () => {

@@ -29,7 +29,7 @@ export function createCamera({ map, scene, isAnimated, onGestureEnd }) {
   let motion = null
   let destination = null
 
-  for (const type of ['pointerdown', 'wheel', 'keydown']) {
+  for (const type of ['pointerdown', 'pointermove', 'wheel', 'keydown']) {
     map
       .getContainer()
       .addEventListener(type, () => (hasInput = true), { capture: true, passive: true })

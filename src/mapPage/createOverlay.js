@@ -33,5 +33,6 @@ function clearCanvas(context, viewport) {
   context.clearRect(0, 0, width, height)
   context.scale(devicePixelRatio, devicePixelRatio)
   context.lineJoin = 'round'
+  context.imageSmoothingEnabled = false
   return context
 }

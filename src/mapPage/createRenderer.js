@@ -8,7 +8,10 @@ const MIN_FRAME_INTERVAL_MS = 25
 const MAX_ICON_LAG_PX = 0.5
 // Trails may lag further, because the icon covers their end.
 const MAX_TRAIL_LAG_PX = 4
-const MAX_TRAIL_LAG_MS = 5000
+// Other changes of the trails are drawn after a delay that grows with the cost of drawing them.
+const TRAIL_DELAY_PER_ICON_MS = 25
+const MIN_TRAIL_DELAY_MS = 2000
+const MAX_TRAIL_DELAY_MS = 15000
 
 /** Draws the scene on the overlay's two canvases, each only as often as its content changes. */
 export function createRenderer({ map, scene, camera, basemap }) {
@@ -42,9 +45,10 @@ export function createRenderer({ map, scene, camera, basemap }) {
     const speedPxPerMs = icons.reduce((max, icon) => Math.max(max, icon.speedPxPerMs), 0)
 
     const trailLagMs = frameMs - backgroundFrameMs
+    const trailDelayMs = getTrailDelayMs(icons.length)
     const areTrailsOutdated =
       trailLagMs * speedPxPerMs >= MAX_TRAIL_LAG_PX ||
-      (hasUndrawnTrails && trailLagMs >= MAX_TRAIL_LAG_MS)
+      (hasUndrawnTrails && trailLagMs >= trailDelayMs)
     if (isBackgroundInvalid || areTrailsOutdated) {
       drawBackground(overlay.clearBackground(viewport), frame)
       isBackgroundInvalid = false
@@ -54,7 +58,7 @@ export function createRenderer({ map, scene, camera, basemap }) {
     drawForeground(overlay.clearForeground(viewport), frame, basemap.listPlaces(viewport))
 
     if (speedPxPerMs > 0 || hasUndrawnTrails) {
-      const delayMs = Math.min(MAX_ICON_LAG_PX / speedPxPerMs, MAX_TRAIL_LAG_MS)
+      const delayMs = Math.min(MAX_ICON_LAG_PX / speedPxPerMs, trailDelayMs)
       timerId = setTimeout(requestFrame, Math.max(delayMs, MIN_FRAME_INTERVAL_MS))
     }
   }
@@ -78,4 +82,11 @@ export function createRenderer({ map, scene, camera, basemap }) {
     },
     findHexAt: (point) => findIconAt(icons, point)?.aircraft.report.hex ?? null
   }
+}
+
+function getTrailDelayMs(iconCount) {
+  return Math.max(
+    MIN_TRAIL_DELAY_MS,
+    Math.min(iconCount * TRAIL_DELAY_PER_ICON_MS, MAX_TRAIL_DELAY_MS)
+  )
 }

@@ -11,14 +11,16 @@ const CORRECTION_DURATION_MS = SECOND_MS
 const MAX_CORRECTION_NM = 1
 // A faster displacement is a decoding error, and restarts the trail.
 const MAX_TRAIL_SPEED_KT = 1500
+const LOWEST_DRAW_ORDER = -1e6
 
 /**
  * The aircraft on the page, their trails and their motion between reports. A `frameMs` parameter is
  * the page's monotonic time; `getNowMs` converts it to the time of the traffic source.
  */
 export function createTraffic() {
-  let aircraftByHex = new Map()
+  const aircraftByHex = new Map()
   let aircraftByAltitude = []
+  let updateCount = 0
   let hasReceivedAircraft = false
   let lastUpdate = { nowMs: 0, frameMs: 0, timeScale: 0 }
 
@@ -26,21 +28,41 @@ export function createTraffic() {
     return lastUpdate.nowMs + (frameMs - lastUpdate.frameMs) * lastUpdate.timeScale
   }
 
+  function addAircraft(hex) {
+    const aircraft = { trail: [] }
+    aircraftByHex.set(hex, aircraft)
+    aircraftByAltitude.push(aircraft)
+    return aircraft
+  }
+
+  function removeUnreportedAircraft() {
+    aircraftByAltitude = aircraftByAltitude.filter((aircraft) => {
+      const isReported = aircraft.updateIndex === updateCount
+      if (!isReported) aircraftByHex.delete(aircraft.report.hex)
+      return isReported
+    })
+  }
+
   /** Applies the result of `decodeTraffic`. Without `isAnimated`, aircraft move only here. */
   function update({ nowMs, timeScale, reports, trails }, frameMs, isAnimated) {
-    const previousByHex = trails ? new Map() : aircraftByHex
-    aircraftByAltitude = reports.map((report, index) => {
-      const previous = previousByHex.get(report.hex)
-      const aircraft = createAircraft(report, previous?.trail ?? [])
-      for (const point of trails?.[index] ?? []) extendTrail(aircraft.trail, point)
-      extendTrail(aircraft.trail, report)
-      while (nowMs - aircraft.trail[0]?.t > TRAIL_DURATION_MS) aircraft.trail.shift()
-      if (previous && isAnimated) setCorrection(aircraft, getMotion(previous, frameMs), nowMs)
-      return aircraft
+    if (trails) {
+      aircraftByHex.clear()
+      aircraftByAltitude = []
+    }
+    updateCount++
+    reports.forEach((report, index) => {
+      const known = aircraftByHex.get(report.hex)
+      const drawnPosition = known && isAnimated && getMotion(known, frameMs)
+      const aircraft = known ?? addAircraft(report.hex)
+      applyReport(aircraft, report)
+      aircraft.updateIndex = updateCount
+      if (drawnPosition) setCorrection(aircraft, drawnPosition, nowMs)
+      if (trails) trails[index].forEach((point) => extendTrail(aircraft.trail, point, nowMs))
+      extendTrail(aircraft.trail, report, nowMs)
     })
+    removeUnreportedAircraft()
+    // The previous order is nearly right, so this takes linear time.
     aircraftByAltitude.sort((first, second) => first.drawOrder - second.drawOrder)
-    aircraftByHex = new Map()
-    for (const aircraft of aircraftByAltitude) aircraftByHex.set(aircraft.report.hex, aircraft)
     lastUpdate = { nowMs, frameMs, timeScale: isAnimated ? timeScale : 0 }
     hasReceivedAircraft ||= reports.length > 0
   }
@@ -77,25 +99,24 @@ export function createPathPoint(point) {
   return { x, y, t: point.t, color: getAltitudeColor(point.altFt, point.isOnGround) }
 }
 
-function createAircraft(report, trail) {
+/** Updates `aircraft` in place. Its position and velocity are in world units and milliseconds. */
+function applyReport(aircraft, report) {
   const { x, y } = projectToWorld(report)
   const isMoving = report.state === 'active' && report.trackDeg !== null && report.gsKt !== null
   const unitsPerNm = getWorldUnitsPerNm(report.lat)
   const speed = isMoving ? (report.gsKt * unitsPerNm) / HOUR_MS : 0
-  const track = (report.trackDeg ?? 0) * RADIANS_PER_DEGREE
-  return {
-    report,
-    trail,
-    color: getAircraftColor(report),
-    drawOrder: report.state === 'stale' || report.isOnGround ? -1e6 : (report.altFt ?? 0),
-    x,
-    y,
-    unitsPerNm,
-    velocityX: speed * Math.sin(track),
-    velocityY: -speed * Math.cos(track),
-    correctionX: 0,
-    correctionY: 0
-  }
+  const trackRadians = (report.trackDeg ?? 0) * RADIANS_PER_DEGREE
+  const isInactive = report.state === 'stale' || report.isOnGround
+  aircraft.report = report
+  aircraft.color = getAircraftColor(report)
+  aircraft.drawOrder = isInactive ? LOWEST_DRAW_ORDER : (report.altFt ?? 0)
+  aircraft.x = x
+  aircraft.y = y
+  aircraft.unitsPerNm = unitsPerNm
+  aircraft.velocityX = speed * Math.sin(trackRadians)
+  aircraft.velocityY = -speed * Math.cos(trackRadians)
+  aircraft.correctionX = 0
+  aircraft.correctionY = 0
 }
 
 function clampExtrapolation(ageMs) {
@@ -111,7 +132,7 @@ function setCorrection(aircraft, drawnPosition, nowMs) {
   aircraft.correctionY = offsetY
 }
 
-function extendTrail(trail, source) {
+function extendTrail(trail, source, nowMs) {
   const last = trail[trail.length - 1]
   if (last && source.t - last.t < TRAIL_INTERVAL_MS) return
   const point = createPathPoint(source)
@@ -121,4 +142,5 @@ function extendTrail(trail, source) {
     if (speedKt > MAX_TRAIL_SPEED_KT) trail.length = 0
   }
   trail.push(point)
+  while (trail.length > 1 && nowMs - trail[0].t > TRAIL_DURATION_MS) trail.shift()
 }

@@ -3,7 +3,8 @@ import { isInsideBox } from './viewport'
 const TAP_RADIUS_PX = 24
 const SELECTED_SCALE = 1.3
 // Aircraft this far outside the screen can still have a visible part or trail.
-const CULLING_MARGIN_PX = 200
+const CULLING_MARGIN_NM = 25
+const MIN_CULLING_MARGIN_PX = 30
 
 const ICON_SIZES_PX = {
   balloon: 21,
@@ -22,9 +23,10 @@ const ICON_SIZES_PX = {
 
 // Icons shrink in steps on overview zooms, where they would otherwise cover each other.
 const ZOOM_SCALES = [
-  { minZoom: 7.5, scale: 1 },
-  { minZoom: 6.5, scale: 0.8 },
-  { minZoom: -Infinity, scale: 0.65 }
+  { minZoom: 8, scale: 1 },
+  { minZoom: 7.5, scale: 0.85 },
+  { minZoom: 6, scale: 0.7 },
+  { minZoom: -Infinity, scale: 0.6 }
 ]
 
 export function getSelectedIconSize(silhouette) {
@@ -43,7 +45,9 @@ export function createIcons({ traffic, options }, viewport, frameMs) {
     const motion = traffic.getMotion(aircraft, frameMs)
     const point = viewport.toScreen(motion)
     const isSelected = hex === options.selectedHex
-    if (!isSelected && !isInsideBox(point, viewport.bounds, -CULLING_MARGIN_PX)) continue
+    const marginPx =
+      MIN_CULLING_MARGIN_PX + CULLING_MARGIN_NM * aircraft.unitsPerNm * viewport.scale
+    if (!isSelected && !isInsideBox(point, viewport.bounds, -marginPx)) continue
 
     const size = isSelected
       ? getSelectedIconSize(silhouette)

@@ -10,6 +10,8 @@ const ICON_GAP_PX = 4.1
 export const ICON_CLEARANCE = 0.8
 const MIN_GROUND_LABEL_ZOOM = 11
 const SCREEN_AREA_PER_LABEL_PX = 7000
+// On a crowded map, each frame tries a different share of the unlabelled aircraft.
+const MAX_NEW_CANDIDATE_COUNT = 200
 
 // The directions from the icon in which a label is tried, in order of preference.
 const RIGHT_ANCHOR = { x: 1, y: 0, align: 'left' }
@@ -31,10 +33,10 @@ const ANCHORS = [
  * selected or emergency one is labelled even where it overlaps. Then come those in
  * `previousAnchors`, a Map from hex to anchor, so that labels do not jump between frames.
  */
-export function layOutLabels({ icons, viewport, grid, formatter, previousAnchors }) {
+export function layOutLabels({ icons, viewport, grid, formatter, previousAnchors, frameIndex }) {
   const maxLabelCount = (viewport.width * viewport.height) / SCREEN_AREA_PER_LABEL_PX
   const labels = []
-  for (const icon of sortByPriority(icons, viewport.zoom, previousAnchors)) {
+  for (const icon of listCandidates(icons, viewport.zoom, previousAnchors, frameIndex)) {
     if (labels.length >= maxLabelCount && !icon.hasRing) break
     const { report } = icon.aircraft
     const detail = formatter.formatDetail(report)
@@ -52,7 +54,7 @@ export function layOutLabels({ icons, viewport, grid, formatter, previousAnchors
   return labels
 }
 
-function sortByPriority(icons, zoom, previousAnchors) {
+function listCandidates(icons, zoom, previousAnchors, frameIndex) {
   const selected = []
   const highlighted = []
   const labelled = []
@@ -65,7 +67,9 @@ function sortByPriority(icons, zoom, previousAnchors) {
     else if (previousAnchors.has(hex)) labelled.push(icon)
     else others.push(icon)
   }
-  return selected.concat(highlighted, labelled, others)
+  const stride = Math.ceil(others.length / MAX_NEW_CANDIDATE_COUNT)
+  const newCandidates = others.filter((_, index) => (index + frameIndex) % stride === 0)
+  return selected.concat(highlighted, labelled, newCandidates)
 }
 
 function measureLabel(icon, detail) {

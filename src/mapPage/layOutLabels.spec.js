@@ -23,7 +23,7 @@ function layOut(
   const traffic = createTraffic()
   traffic.update(buildTrafficUpdate(aircraft), 0, true)
   const icons = createIcons({ traffic, options: { selectedHex: null } }, viewport, 0)
-  return layOutLabels({ icons, viewport, grid, formatter, previousAnchors })
+  return layOutLabels({ icons, viewport, grid, formatter, previousAnchors, frameIndex: 0 })
 }
 
 function createFullGrid() {

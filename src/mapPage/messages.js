@@ -1,5 +1,8 @@
 // The protocol between the app and the map page. Every message is one JSON object with a `type`.
 
+import { getAircraftName } from '../i18n/createFormatters'
+import { SILHOUETTE_PATHS } from '../styles/silhouettes'
+
 /** Messages from the app to the page. */
 export const APP_MESSAGE = {
   // { home, units, languageTag, words, insets, selectedHex, showsCompass, initialCenter }
@@ -34,6 +37,8 @@ export const TRAIL_INTERVAL_MS = 5000
 // Rows hold integers, which Hermes serializes several times faster than fractions.
 const UNITS_PER_DEGREE = 1e5
 const FLAGS = { ground: 1, stale: 2, military: 4, emergency: 8, segmentStart: 16 }
+const SILHOUETTES = Object.keys(SILHOUETTE_PATHS)
+const SILHOUETTE_INDEXES = Object.fromEntries(SILHOUETTES.map((name, index) => [name, index]))
 
 export function encodeMessage(type, payload) {
   return JSON.stringify({ type, ...payload })
@@ -90,8 +95,8 @@ function encodeAircraft(aircraft, nowMs) {
   const { altFt, gsKt, trackDeg, isEmergency } = aircraft
   return [
     aircraft.hex,
-    aircraft.callsign ?? aircraft.registration,
-    aircraft.silhouette,
+    getAircraftName(aircraft),
+    SILHOUETTE_INDEXES[aircraft.silhouette],
     Math.round(aircraft.lat * UNITS_PER_DEGREE),
     Math.round(aircraft.lon * UNITS_PER_DEGREE),
     Math.round(nowMs - aircraft.positionAt),
@@ -110,8 +115,8 @@ function decodeAircraft(row, nowMs) {
   const [hex, name, silhouette, lat, lon, ageMs, altFt, gsKt, trackDeg, squawk, flags] = row
   return {
     hex,
-    name: name ?? hex.toUpperCase(),
-    silhouette,
+    name,
+    silhouette: SILHOUETTES[silhouette],
     lat: lat / UNITS_PER_DEGREE,
     lon: lon / UNITS_PER_DEGREE,
     t: nowMs - ageMs,

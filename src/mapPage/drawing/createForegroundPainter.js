@@ -14,8 +14,9 @@ const ATTRIBUTION_SIZE_PX = { width: 200, height: 18 }
 
 /** Returns `drawForeground(context, frame, places)`, which draws aircraft, markers and all labels. */
 export function createForegroundPainter() {
-  const drawSprite = createSpritePainter()
+  const drawSprite = createSpritePainter(devicePixelRatio)
   let previousAnchors = new Map()
+  let frameIndex = 0
 
   return function drawForeground(context, frame, places) {
     const { scene, viewport } = frame
@@ -36,7 +37,8 @@ export function createForegroundPainter() {
       grid.reserve(createCenteredBox(viewport.toScreen(point), 0))
     }
     const { formatter } = scene
-    const labels = layOutLabels({ icons, viewport, grid, formatter, previousAnchors })
+    const labels = layOutLabels({ icons, viewport, grid, formatter, previousAnchors, frameIndex })
+    frameIndex++
     previousAnchors = new Map(labels.map(({ icon, anchor }) => [icon.aircraft.report.hex, anchor]))
     drawPlaces(context, layOutPlaces(places, viewport), grid)
 
