@@ -5,6 +5,8 @@ import { TRAIL_INTERVAL_MS } from './messages'
 import { getWorldUnitsPerNm, projectToWorld, wrapWorldOffset } from './viewport'
 
 const MAX_EXTRAPOLATION_MS = 10 * SECOND_MS
+// In fast playback, 10 s pass between two messages, so the limit is at least this much real time.
+const MIN_EXTRAPOLATION_FRAME_MS = 500
 const TRAIL_DURATION_MS = 5 * MINUTE_MS
 // A report that contradicts the drawn position by less than the limit is blended in.
 const CORRECTION_DURATION_MS = SECOND_MS
@@ -56,7 +58,9 @@ export function createTraffic() {
       const aircraft = known ?? addAircraft(report.hex)
       applyReport(aircraft, report)
       aircraft.updateIndex = updateCount
-      if (drawnPosition) setCorrection(aircraft, drawnPosition, nowMs)
+      if (drawnPosition) {
+        setCorrection(aircraft, drawnPosition, getExtrapolationMs(nowMs - report.t, timeScale))
+      }
       if (trails) trails[index].forEach((point) => extendTrail(aircraft.trail, point, nowMs))
       extendTrail(aircraft.trail, report, nowMs)
     })
@@ -70,9 +74,9 @@ export function createTraffic() {
   /** The world position to draw, and its `speed` in world units per millisecond of `frameMs`. */
   function getMotion(aircraft, frameMs) {
     const ageMs = getNowMs(frameMs) - aircraft.report.t
-    const elapsedMs = clampExtrapolation(ageMs)
+    const elapsedMs = getExtrapolationMs(ageMs, lastUpdate.timeScale)
     const weight = Math.max(0, 1 - (frameMs - lastUpdate.frameMs) / CORRECTION_DURATION_MS)
-    const rate = ageMs < MAX_EXTRAPOLATION_MS ? lastUpdate.timeScale : 0
+    const rate = ageMs <= elapsedMs ? lastUpdate.timeScale : 0
     const correctionRate = weight > 0 ? 1 / CORRECTION_DURATION_MS : 0
     const velocityX = aircraft.velocityX * rate - aircraft.correctionX * correctionRate
     const velocityY = aircraft.velocityY * rate - aircraft.correctionY * correctionRate
@@ -119,12 +123,12 @@ function applyReport(aircraft, report) {
   aircraft.correctionY = 0
 }
 
-function clampExtrapolation(ageMs) {
-  return Math.max(0, Math.min(ageMs, MAX_EXTRAPOLATION_MS))
+function getExtrapolationMs(ageMs, timeScale) {
+  const limitMs = Math.max(MAX_EXTRAPOLATION_MS, MIN_EXTRAPOLATION_FRAME_MS * timeScale)
+  return Math.max(0, Math.min(ageMs, limitMs))
 }
 
-function setCorrection(aircraft, drawnPosition, nowMs) {
-  const elapsedMs = clampExtrapolation(nowMs - aircraft.report.t)
+function setCorrection(aircraft, drawnPosition, elapsedMs) {
   const offsetX = wrapWorldOffset(drawnPosition.x - aircraft.x - aircraft.velocityX * elapsedMs)
   const offsetY = drawnPosition.y - aircraft.y - aircraft.velocityY * elapsedMs
   if (offsetX ** 2 + offsetY ** 2 > (MAX_CORRECTION_NM * aircraft.unitsPerNm) ** 2) return

@@ -45,7 +45,8 @@ describe('motion', () => {
 
   it.each([
     [0, 0],
-    [10, 0.5]
+    [10, 0.5],
+    [60, 3]
   ])('at time scale %d, moves %d nm in half a second', (timeScale, expectedNm) => {
     expect(getDrawnEastNm(createTrafficWith({}, { timeScale }), 500)).toBeCloseTo(expectedNm)
   })

@@ -8,6 +8,7 @@ export const LABEL_LINE_HEIGHT_PX = 11.5
 const ICON_GAP_PX = 4.1
 // The share of an icon's radius that labels keep clear of; its corners are mostly empty.
 export const ICON_CLEARANCE = 0.8
+const LABEL_SPACING_PX = 4
 const MIN_GROUND_LABEL_ZOOM = 11
 const SCREEN_AREA_PER_LABEL_PX = 7000
 // On a crowded map, each frame tries a different share of the unlabelled aircraft.
@@ -48,7 +49,7 @@ export function layOutLabels({ icons, viewport, grid, formatter, previousAnchors
     if (!freeAnchor && !icon.isSelected && !report.isEmergency) continue
     const anchor = freeAnchor ?? (icon.x < viewport.width / 2 ? RIGHT_ANCHOR : LEFT_ANCHOR)
     const box = getLabelBox(icon, size, anchor)
-    grid.reserve(box)
+    grid.reserve({ ...box, left: box.left - LABEL_SPACING_PX, right: box.right + LABEL_SPACING_PX })
     labels.push({ icon, detail, anchor, box, isOverlapping: !freeAnchor })
   }
   return labels
