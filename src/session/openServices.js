@@ -55,6 +55,10 @@ export async function openServices({
     ? await createDemo({ reference: bundledReference, home: demoHome, clock })
     : null
   const { fetch, reference } = demo ?? { fetch: platform.fetch, reference: bundledReference }
+  const history =
+    logbook && isCurrent()
+      ? demo?.writeHistory({ logbook, settings: selectSettings(store.getState()) })
+      : null
 
   const ifCurrent = (callback) => (value) => isCurrent() && callback(value)
 
@@ -62,7 +66,7 @@ export async function openServices({
     clock,
     fetch,
     reference,
-    logbook,
+    logbook: history?.logbook ?? logbook,
     onTraffic: ifCurrent((aircraftList) => store.dispatch(publishAircraft(aircraftList))),
     onReceiverStatuses: ifCurrent((statuses) => store.dispatch(publishReceiverStatuses(statuses))),
     onAlerts: ifCurrent((alerts) => deliverAlerts({ alerts, platform, store, i18n, reference })),
@@ -77,10 +81,6 @@ export async function openServices({
     platform.appState.subscribe((isAppActive) => isAppActive && pipeline.retry())
   ]
   const retention = logbook && scheduleRetention({ clock, logbook, store })
-  const history =
-    logbook && isCurrent()
-      ? demo?.writeHistory({ logbook, settings: selectSettings(store.getState()) })
-      : null
 
   return {
     isDemo,

@@ -17,7 +17,7 @@ const selectHasAircraft = (state) => selectAircraftCount(state) > 0
 
 export function TrafficScreen() {
   const { t } = useTranslation()
-  const { isShort } = useLayout()
+  const { isShort, isWide } = useLayout()
   const home = useSelector(selectHome)
   const condition = useVisibleSelector(selectTrafficCondition)
   const hasAircraft = useVisibleSelector(selectHasAircraft)
@@ -30,7 +30,7 @@ export function TrafficScreen() {
         {!isShort && <TrafficSummary />}
         {isUnreachable && <UnreachableNotice style={styles.notice} />}
         {hasAircraft && !home && !isUnreachable && <SetHomeButton style={styles.notice} />}
-        {hasAircraft && <TrafficTable />}
+        {hasAircraft && <TrafficTable showsNames={isWide} />}
         {!hasAircraft && !isUnreachable && (
           <EmptyState
             icon={CONDITION_ICONS[condition]}

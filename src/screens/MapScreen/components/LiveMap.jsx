@@ -19,20 +19,21 @@ import { StatusBarShade } from './StatusBarShade'
 
 const TOP_BAR_HEIGHT = SIZES.touchTarget + 16
 const COMPACT_MAX_HEIGHT = 400
+const WIDE_MIN_WIDTH = 620
 
 /** The live map under its controls. `listDirection` says where the traffic pane adjoins it, if at all. */
 export function LiveMap({ listDirection, style }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const safeInsets = useSafeAreaInsets()
-  const { isLandscape, height: windowHeight } = useLayout()
+  const { isLandscape, ...windowSize } = useLayout()
   const { units, languageTag } = useFormatters()
   const { sheetTop, panelWidth } = useContext(SheetCoverContext)
   const home = useSelector(selectHome)
   const selectedHex = useSelector(selectSelectedHex)
   const isFullScreen = useSelector(selectIsFullScreen)
   const mapRef = useRef(null)
-  const [height, setHeight] = useState(windowHeight)
+  const [{ width, height }, setSize] = useState(windowSize)
   const [tapCount, setTapCount] = useState(0)
   const recenterMap = useCallback(() => mapRef.current.recenter(), [])
 
@@ -43,6 +44,7 @@ export function LiveMap({ listDirection, style }) {
     right: listDirection === 'row' ? 0 : Math.max(safeInsets.right, panelWidth),
     bottom: listDirection === 'column' ? 0 : safeInsets.bottom
   }
+  const isCompact = height - controlInsets.top < COMPACT_MAX_HEIGHT
   const displayInsets = isFullScreen
     ? getDisplayPanelInsets(isLandscape, safeInsets)
     : controlInsets
@@ -54,7 +56,7 @@ export function LiveMap({ listDirection, style }) {
   }
 
   return (
-    <View style={style} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View style={style} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <MapView
         ref={mapRef}
         style={StyleSheet.absoluteFill}
@@ -79,8 +81,9 @@ export function LiveMap({ listDirection, style }) {
             <StatusBarShade height={safeInsets.top} />
             <MapControls
               insets={controlInsets}
-              isCompact={height - controlInsets.top < COMPACT_MAX_HEIGHT}
-              isCovered={sheetOverlap > 0}
+              isWide={width - controlInsets.left - controlInsets.right >= WIDE_MIN_WIDTH}
+              isCompact={isCompact}
+              isCovered={sheetOverlap > 0 || (isCompact && panelWidth > 0)}
               onRecenter={recenterMap}
             />
           </>

@@ -8,7 +8,7 @@ import { selectHome } from '../../../store/settings'
 import { selectTrafficCondition, setFullScreen } from '../../../store/traffic'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, SIZES } from '../../../styles/tokens'
-import { GlobalActions, IconButton, useLayout, useVisibleSelector } from '../../../ui'
+import { GlobalActions, IconButton, useVisibleSelector } from '../../../ui'
 import { AltitudeLegend } from '../../../ui/map/AltitudeLegend'
 import { SetHomeButton } from '../../components/SetHomeButton'
 import { ConditionNotice } from '../../components/TrafficCondition/ConditionNotice'
@@ -48,17 +48,15 @@ function MapButtons({ isRow, onRecenter }) {
   )
 }
 
-/** Everything over the map. `isCompact` is for a low pane; `isCovered` means that the sheet hides the bottom. */
-export function MapControls({ insets, isCompact, isCovered, onRecenter }) {
+/**
+ * Everything over the map. `isWide` and `isCompact` describe the width and the low height of the
+ * uncovered map. With `isCovered`, the sheet leaves no room for the bottom controls.
+ */
+export function MapControls({ insets, isWide, isCompact, isCovered, onRecenter }) {
   const { units } = useFormatters()
   const home = useSelector(selectHome)
   const condition = useVisibleSelector(selectTrafficCondition)
-  const { isWide } = useLayout()
-  const homeCard = home ? (
-    <NextOverheadCard style={styles.card} />
-  ) : (
-    <SetHomeButton style={styles.card} />
-  )
+  const HomeCard = home ? NextOverheadCard : SetHomeButton
 
   return (
     <View style={[styles.area, insets]}>
@@ -72,13 +70,13 @@ export function MapControls({ insets, isCompact, isCovered, onRecenter }) {
       {!isCovered && (
         <View style={styles.bottom}>
           <View style={styles.bottomRow}>
-            <View style={styles.bottomLeft}>
+            <View style={[styles.bottomLeft, isCompact && isWide && styles.bottomStrip]}>
               {!condition && <AltitudeLegend units={units} style={styles.legend} />}
-              {!condition && isWide && homeCard}
+              {!condition && isWide && <HomeCard style={styles.card} />}
             </View>
             <MapButtons isRow={isCompact && condition !== null} onRecenter={onRecenter} />
           </View>
-          {!condition && !isWide && !isCompact && homeCard}
+          {!condition && !isWide && !isCompact && <HomeCard />}
         </View>
       )}
     </View>
@@ -99,8 +97,9 @@ const styles = StyleSheet.create({
   pill: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   bottom: { flex: 1, justifyContent: 'flex-end', gap: 8, pointerEvents: 'box-none' },
   bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, pointerEvents: 'box-none' },
-  bottomLeft: { flex: 1, gap: 8, pointerEvents: 'box-none' },
-  legend: { alignSelf: 'flex-start', pointerEvents: 'none' },
+  bottomLeft: { flex: 1, alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
+  bottomStrip: { flexDirection: 'row-reverse', alignItems: 'flex-end', justifyContent: 'flex-end' },
+  legend: { pointerEvents: 'none' },
   buttons: { gap: 8, pointerEvents: 'box-none' },
-  card: { maxWidth: 420 }
+  card: { width: '100%', maxWidth: 360, flexShrink: 1 }
 })

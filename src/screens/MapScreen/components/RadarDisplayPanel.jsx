@@ -6,7 +6,7 @@ import { getAircraftName, joinParts, MISSING_VALUE, useFormatters } from '../../
 import { selectHome } from '../../../store/settings'
 import { selectFilteredAircraft, setSelectedHex } from '../../../store/traffic'
 import { commonStyles } from '../../../styles/commonStyles'
-import { applyOpacity, COLORS } from '../../../styles/tokens'
+import { COLORS } from '../../../styles/tokens'
 import { getCompassPoint } from '../../../tools/geo'
 import { MINUTE_MS, SECOND_MS } from '../../../tools/time'
 import {
@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
     borderRadius: 24,
     borderWidth: 1,
     borderColor: COLORS.outline,
-    backgroundColor: applyOpacity(COLORS.background, 0.92),
+    backgroundColor: COLORS.background,
     overflow: 'hidden'
   },
   content: { flexGrow: 1, paddingHorizontal: 20, paddingVertical: 12, gap: 8 },

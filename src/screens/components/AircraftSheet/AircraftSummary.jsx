@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { getAircraftName, joinParts, MISSING_VALUE } from '../../../i18n'
+import { useServices } from '../../../session'
 import { setSelectedHex } from '../../../store/traffic'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, getAircraftColor, SIZES } from '../../../styles/tokens'
@@ -16,6 +17,9 @@ export function AircraftSummary({ aircraft, isOnMapTab, onLayout }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
+  const { reference } = useServices()
+  const name = getAircraftName(aircraft)
+  const description = aircraft.operator ?? reference?.getTypeName(aircraft.typeCode)
   const color = getAircraftColor(aircraft)
 
   return (
@@ -32,13 +36,14 @@ export function AircraftSummary({ aircraft, isOnMapTab, onLayout }) {
         <View style={styles.titles}>
           <View style={commonStyles.wrappingRow}>
             <AppText variant="callsignLarge" role="heading" maxFontSizeMultiplier={1.3}>
-              {getAircraftName(aircraft)}
+              {name}
             </AppText>
             {aircraft.typeCode && <Badge label={aircraft.typeCode} />}
             <AircraftFlag aircraft={aircraft} />
           </View>
           <AppText color={COLORS.textMuted} numberOfLines={1}>
-            {joinParts(aircraft.operator, aircraft.registration) || MISSING_VALUE}
+            {joinParts(description, aircraft.registration !== name && aircraft.registration) ||
+              MISSING_VALUE}
           </AppText>
         </View>
         {!isOnMapTab && aircraft.lat !== null && (

@@ -34,19 +34,20 @@ export function AirframeSection({ aircraft }) {
     ...textProps
   })
   const identifierProps = { variant: 'callsign', selectable: true }
+  const nameProps = { variant: 'label', columnSpan: 2 }
   const stats = [
     createStat('registration', aircraft.registration, identifierProps),
     createStat('hex', hex.toUpperCase(), identifierProps),
-    createStat('type', reference?.getTypeName(typeCode) ?? typeCode, { variant: 'label' }),
-    createStat('callsign', aircraft.callsign, identifierProps),
     createStat('squawk', aircraft.squawk, {
       ...identifierProps,
       color: aircraft.isEmergency ? COLORS.danger : COLORS.text
     }),
+    createStat('callsign', aircraft.callsign, identifierProps),
+    createStat('type', reference?.getTypeName(typeCode) ?? typeCode, nameProps),
     createStat('country', reference?.getCountry(hex), { variant: 'label' }),
-    createStat('operator', aircraft.operator, { variant: 'label', columnSpan: 2 }),
+    createStat('operator', aircraft.operator, nameProps),
     createStat('lastSeen', formatTime(seenAt, { hasSeconds: true }), {
-      variant: 'label',
+      ...nameProps,
       unit: formatAge(nowMs - seenAt)
     })
   ]

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { getAircraftName, MISSING_VALUE, useFormatters } from '../../../i18n'
+import { useServices } from '../../../session'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, getAircraftColor, SIZES } from '../../../styles/tokens'
 import { getCompassPoint } from '../../../tools/geo'
@@ -34,6 +35,18 @@ function VerticalRateText({ vertRateFpm }) {
   )
 }
 
+function NameCell({ aircraft }) {
+  const { reference } = useServices()
+  return (
+    <View style={styles.identity}>
+      <AppText numberOfLines={1}>{aircraft.operator}</AppText>
+      <AppText variant="caption" numberOfLines={1}>
+        {reference?.getTypeName(aircraft.typeCode)}
+      </AppText>
+    </View>
+  )
+}
+
 function Cell({ width, measurement, color, children }) {
   return (
     <View style={[styles.cell, { width }]}>
@@ -43,7 +56,7 @@ function Cell({ width, measurement, color, children }) {
   )
 }
 
-export const TrafficRow = memo(function TrafficRow({ aircraft, isSelected, onSelect }) {
+export const TrafficRow = memo(function TrafficRow({ aircraft, isSelected, showsNames, onSelect }) {
   const { t } = useTranslation()
   const { formatAltitude, formatDegrees, formatMeasurement } = useFormatters()
   const columnWidths = useColumnWidths()
@@ -76,6 +89,7 @@ export const TrafficRow = memo(function TrafficRow({ aircraft, isSelected, onSel
           {typeCode ?? MISSING_VALUE}
         </AppText>
       </View>
+      {showsNames && <NameCell aircraft={aircraft} />}
       <Cell width={columnWidths.altitude} measurement={formatAltitude(aircraft)} color={color}>
         {isStale ? (
           <AgeText seenAt={aircraft.seenAt} />

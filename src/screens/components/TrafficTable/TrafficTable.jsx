@@ -18,8 +18,8 @@ const DRAW_DISTANCE = 120
 
 const getRowKey = (aircraft) => aircraft.hex
 
-/** The sortable table of live aircraft, used by the Traffic tab and beside the map. */
-export function TrafficTable() {
+/** The sortable table of live aircraft. `showsNames` adds the operator and the name of the type. */
+export function TrafficTable({ showsNames = false }) {
   const dispatch = useDispatch()
   const insets = useSafeAreaInsets()
   const aircraftList = useVisibleSelector(selectFilteredAircraft)
@@ -34,9 +34,14 @@ export function TrafficTable() {
   )
   const renderRow = useCallback(
     ({ item }) => (
-      <TrafficRow aircraft={item} isSelected={item.hex === selectedHex} onSelect={selectAircraft} />
+      <TrafficRow
+        aircraft={item}
+        isSelected={item.hex === selectedHex}
+        showsNames={showsNames}
+        onSelect={selectAircraft}
+      />
     ),
-    [selectedHex, selectAircraft]
+    [selectedHex, showsNames, selectAircraft]
   )
 
   return (
