@@ -1,0 +1,48 @@
+export const DIRECTIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW']
+
+// With fewer flights or sectors, an outline shows where aircraft flew, not where reception ends.
+const MIN_FLIGHT_COUNT = 100
+const MIN_HEARD_SECTOR_FRACTION = 0.5
+const MAX_FRACTION_OF_MEAN = 0.7
+
+function getSum(values) {
+  return values.reduce((total, value) => total + value, 0)
+}
+
+/** The one of `DIRECTIONS` in which a ReceiverCoverage is clearly shortest, or null. */
+export function findWeakestDirection({ distancesNm, flightCount }) {
+  const heardSectorCount = distancesNm.filter((distanceNm) => distanceNm > 0).length
+  if (flightCount < MIN_FLIGHT_COUNT) return null
+  if (heardSectorCount <= distancesNm.length * MIN_HEARD_SECTOR_FRACTION) return null
+
+  const sumsNm = DIRECTIONS.map(() => 0)
+  distancesNm.forEach((distanceNm, sectorIndex) => {
+    const directionIndex = Math.round(
+      ((sectorIndex + 0.5) * DIRECTIONS.length) / distancesNm.length
+    )
+    sumsNm[directionIndex % DIRECTIONS.length] += distanceNm
+  })
+  const minSumNm = Math.min(...sumsNm)
+  const isClearlyShorter = minSumNm < (MAX_FRACTION_OF_MEAN * getSum(sumsNm)) / DIRECTIONS.length
+  return isClearlyShorter ? DIRECTIONS[sumsNm.indexOf(minSumNm)] : null
+}
+
+/** The hint for the plotted `seriesList`, or null when no series has a weakest direction. */
+export function describeWeakestDirections(seriesList, t) {
+  const findings = seriesList
+    .map((series) => ({ name: series.name, direction: findWeakestDirection(series) }))
+    .filter(({ direction }) => direction !== null)
+  if (findings.length === 0) return null
+
+  const describeFinding = (key, { name, direction }) =>
+    t(`reports.coverage.hint.${key}`, {
+      name,
+      direction: t(`reports.coverage.directions.${direction}`)
+    })
+  const sharedCount = findings.filter(({ direction }) => direction === findings[0].direction).length
+  const sentences =
+    sharedCount > 1 && sharedCount === seriesList.length
+      ? [describeFinding(sharedCount === 2 ? 'both' : 'all', findings[0])]
+      : findings.map((finding) => describeFinding('one', finding))
+  return [...sentences, t('reports.coverage.hint.cause')].join(' ')
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { getAircraftName, joinParts, useFormatters } from '../../../i18n'
+import { selectHome } from '../../../store/settings'
+import { Icon, ListCard, ListRow, useLayout, ValueText } from '../../../ui'
+
+const RECORD_KINDS = [
+  { kind: 'farthest', icon: 'arrow-expand', field: 'maxDistNm', quantity: 'distance' },
+  { kind: 'closest', icon: 'crosshairs', field: 'minDistNm', quantity: 'distance' },
+  { kind: 'highest', icon: 'arrow-collapse-up', field: 'maxAltFt', quantity: 'altitude' },
+  { kind: 'fastest', icon: 'speedometer', field: 'maxGsKt', quantity: 'speed' }
+]
+
+function RecordRow({ kind, icon, field, quantity, flight }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatDay, formatMeasurement } = useFormatters()
+  const { hasLargeText } = useLayout()
+  const hasHome = useSelector(selectHome) !== null
+  const rowProps = { icon, title: t(`reports.records.${kind}`) }
+
+  if (flight) {
+    const value = <ValueText {...formatMeasurement(quantity, flight[field])} />
+    return (
+      <ListRow
+        {...rowProps}
+        description={joinParts(
+          getAircraftName(flight),
+          flight.typeCode,
+          formatDay(flight.firstSeenAt)
+        )}
+        right={
+          <>
+            {!hasLargeText && value}
+            <Icon name="chevron-right" style={CHEVRON_STYLE} />
+          </>
+        }
+        onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
+      >
+        {hasLargeText && value}
+      </ListRow>
+    )
+  }
+  if (quantity === 'distance' && !hasHome) {
+    return (
+      <ListRow
+        {...rowProps}
+        description={t('reports.records.needsHome')}
+        onPress={() => navigation.navigate('HomeLocation')}
+      />
+    )
+  }
+  return <ListRow {...rowProps} description={t('reports.records.none')} />
+}
+
+export function RecordList({ records }) {
+  return (
+    <ListCard>
+      {RECORD_KINDS.map((recordKind) => (
+        <RecordRow key={recordKind.kind} {...recordKind} flight={records[recordKind.kind]} />
+      ))}
+    </ListCard>
+  )
+}
+
+const CHEVRON_STYLE = { marginLeft: -12 }
