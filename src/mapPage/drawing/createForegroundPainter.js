@@ -26,6 +26,8 @@ export function createForegroundPainter() {
     const homePoint = home && viewport.toScreen(projectToWorld(home))
 
     const grid = createCollisionGrid(viewport)
+    // Labels would show between the controls at the top, and under the status bar.
+    grid.reserve({ ...viewport.bounds, bottom: insets.top })
     grid.reserve(getAttributionBox(getInsetArea(viewport, insets)))
     if (home) {
       grid.reserve(createCenteredBox(homePoint, 2 * HOME_RADIUS_PX))
