@@ -2,7 +2,7 @@ import { SECOND_MS } from '../tools/time'
 import { normalizeIdentifier } from './identity'
 import { isEmergencySquawk, isLowPass } from './sightings'
 
-export const OVERHEAD_LEAD_MS = 60 * SECOND_MS
+const OVERHEAD_LEAD_MS = 60 * SECOND_MS
 
 // These conditions change only with the identity of a flight, so the tracker caches their result.
 const IDENTITY_CONDITIONS = {

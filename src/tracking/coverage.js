@@ -7,7 +7,7 @@ const SECTOR_WIDTH_DEG = 360 / COVERAGE_SECTOR_COUNT
 // Local midnight is a multiple of 15 minutes in every time zone, so an interval lies in one day.
 const INTERVAL_MS = 15 * MINUTE_MS
 
-export function getCoverageSectorIndex(bearingDeg) {
+function getCoverageSectorIndex(bearingDeg) {
   return Math.floor(bearingDeg / SECTOR_WIDTH_DEG) % COVERAGE_SECTOR_COUNT
 }
 

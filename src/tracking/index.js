@@ -1,7 +1,7 @@
-export { ALERT_RULE_KINDS, matchesAlertRule, OVERHEAD_LEAD_MS } from './alertRules'
+export { ALERT_RULE_KINDS, matchesAlertRule } from './alertRules'
 export { getTrails, REMOVAL_TIMEOUT_MS, STALE_TIMEOUT_MS, TRAIL_DURATION_MS } from './contacts'
-export { COVERAGE_SECTOR_COUNT, getCoverageSectorIndex } from './coverage'
-export { isTemporaryAddress, normalizeIdentifier } from './identity'
+export { COVERAGE_SECTOR_COUNT } from './coverage'
+export { normalizeIdentifier } from './identity'
 export { listLiveAircraft } from './liveAircraft'
 export { omitFlight, takeBatches } from './pendingWrites'
 export { endPollingPeriod } from './pollingPeriods'
@@ -11,11 +11,7 @@ export {
   createSighting,
   DEFAULT_SIGHTING_THRESHOLDS,
   EMERGENCY_SQUAWKS,
-  findClosestApproach,
   findHistorySightings,
-  getHeightFt,
-  isEmergencySquawk,
-  isLowPass,
   SIGHTING_KINDS
 } from './sightings'
 export {
