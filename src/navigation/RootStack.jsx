@@ -20,6 +20,9 @@ import { MainTabs } from './MainTabs'
 
 const Stack = createNativeStackNavigator()
 
+// From iOS 26, a swipe anywhere goes back by default, which would compete with a scrubber.
+const SCRUBBER_OPTIONS = { fullScreenGestureEnabled: false }
+
 export function RootStack() {
   const disclaimerAccepted = useSelector((state) => selectSettings(state).disclaimerAccepted)
   const isMotionReduced = useReducedMotion()
@@ -35,9 +38,9 @@ export function RootStack() {
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Coverage" component={CoverageScreen} />
       <Stack.Screen name="Discovery" component={DiscoveryScreen} />
-      <Stack.Screen name="FlightDetail" component={FlightDetailScreen} />
+      <Stack.Screen name="FlightDetail" component={FlightDetailScreen} options={SCRUBBER_OPTIONS} />
       <Stack.Screen name="HomeLocation" component={HomeLocationScreen} />
-      <Stack.Screen name="Playback" component={PlaybackScreen} />
+      <Stack.Screen name="Playback" component={PlaybackScreen} options={SCRUBBER_OPTIONS} />
       <Stack.Screen name="ReceiverEdit" component={ReceiverEditScreen} />
       <Stack.Screen name="Receivers" component={ReceiversScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

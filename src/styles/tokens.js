@@ -27,6 +27,7 @@ export const COLORS = {
   military: '#A8C66C',
   lowPass: '#FF8A4C',
   rare: '#CE8BFF',
+  playback: '#C4A7FF',
   shadow: '#000000',
   transparent: 'transparent'
 }

@@ -6,8 +6,19 @@ import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { Touchable } from './Touchable'
 
-/** A 32 dp chip in a 48 dp target. `hasMenu` adds the arrow of a chip that opens a choice. */
-export function Chip({ label, icon, isSelected = false, hasMenu = false, style, ...props }) {
+/**
+ * A 32 dp chip in a 48 dp target. `hasMenu` adds the arrow of a chip that opens a choice, and
+ * `isRemovable` the cross of one that a press removes.
+ */
+export function Chip({
+  label,
+  icon,
+  isSelected = false,
+  hasMenu = false,
+  isRemovable = false,
+  style,
+  ...props
+}) {
   const color = isSelected ? COLORS.onPrimaryContainer : COLORS.textSecondary
   return (
     <Touchable
@@ -22,6 +33,7 @@ export function Chip({ label, icon, isSelected = false, hasMenu = false, style, 
           {label}
         </AppText>
         {hasMenu && <Icon name="menu-down" size={22} color={color} />}
+        {isRemovable && <Icon name="close" size={18} color={color} />}
       </View>
     </Touchable>
   )

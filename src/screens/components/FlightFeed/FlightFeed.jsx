@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { commonStyles } from '../../../styles/commonStyles'
+import { SIZES } from '../../../styles/tokens'
+import { AppButton } from '../../../ui'
+import { LogbookQueryError } from '../LogbookQueryError'
+import { FeedFooter } from './FeedFooter'
+import { applyFlightUpdates, insertDayHeaders } from './feedItems'
+import { usePagedQuery } from './usePagedQuery'
+import { useVisibleFlights } from './useVisibleFlights'
+
+const TOP_MAX_OFFSET = 8
+// No item is inserted above a scrolled viewport, so there is no offset to correct.
+const FIXED_SCROLL_POSITION = { disabled: true }
+
+const getRowKey = (row) => row.key
+const getRowType = (row) => row.type
+
+/**
+ * An endless list of the FeedItems of `loadPage` (see `usePagedQuery`), with a header for each day.
+ *
+ * At the top it shows new items as they arrive. While it is scrolled or `isPinned`, its order is
+ * frozen, the visible flights update in position, and a `newItemsLabel` button leads to the top.
+ * `buildItems(items, flightsById)` may add items, and must call `applyFlightUpdates`.
+ */
+export function FlightFeed({
+  loadPage,
+  buildItems = applyFlightUpdates,
+  renderItem,
+  emptyState,
+  newItemsLabel,
+  hasStickyHeaders = false,
+  isPinned = false,
+  onUnpin
+}) {
+  const insets = useSafeAreaInsets()
+  const listRef = useRef(null)
+  const [isScrolled, setIsScrolled] = useState(false)
+  const isFrozen = isScrolled || isPinned
+  const { items, ...query } = usePagedQuery(loadPage, isFrozen)
+  const { flightsById, onViewableItemsChanged } = useVisibleFlights(isFrozen)
+  const rows = useMemo(
+    () => insertDayHeaders(buildItems(items ?? [], flightsById)),
+    [buildItems, items, flightsById]
+  )
+  const headerIndices = useMemo(
+    () => rows.flatMap(({ type }, index) => (type === 'day' ? index : [])),
+    [rows]
+  )
+
+  const scrollToTop = useCallback(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+    setIsScrolled(false)
+  }, [])
+  useEffect(scrollToTop, [scrollToTop, loadPage])
+
+  function showNewItems() {
+    scrollToTop()
+    onUnpin?.()
+  }
+
+  if (rows.length === 0) {
+    if (query.error) return <LogbookQueryError onRetry={query.reload} />
+    return query.isLoading ? null : emptyState
+  }
+  return (
+    <View style={commonStyles.fill}>
+      <FlashList
+        ref={listRef}
+        testID="flight-feed"
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={renderItem}
+        stickyHeaderIndices={hasStickyHeaders ? headerIndices : undefined}
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > TOP_MAX_OFFSET)}
+        onViewableItemsChanged={onViewableItemsChanged}
+        onEndReached={query.hasNextPageError ? undefined : query.loadNextPage}
+        onEndReachedThreshold={1}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + 8 }}
+        ListFooterComponent={
+          <FeedFooter
+            hasNextPage={query.hasNextPage}
+            hasError={query.hasNextPageError}
+            onRetry={query.loadNextPage}
+          />
+        }
+      />
+      {query.hasNewerItems && (
+        <AppButton
+          icon="arrow-up"
+          label={newItemsLabel}
+          onPress={showNewItems}
+          style={[styles.newItems, { bottom: insets.bottom + SIZES.margin }]}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  newItems: { position: 'absolute', alignSelf: 'center' }
+})
