@@ -90,6 +90,9 @@ export function createSession({ platform, store, persistor, i18n }) {
     runWhileClosed,
     getServices: () => services,
 
+    /** Resolves to the bundled lookup, also while the services are still opening. */
+    getReference: async () => (await referencePromise).reference,
+
     subscribe(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)

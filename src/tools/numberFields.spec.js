@@ -42,6 +42,14 @@ test('the limits of a value out of range are in the selected units', () => {
   expect(validate('lowPassFt', '5', 'metric')).toEqual({ kind: 'outOfRange', min: 16, max: 13716 })
 })
 
+test.each(Object.keys(NUMBER_FIELDS))('the metric limits of %s are valid once stored', (name) => {
+  const { min, max } = validate(name, '999999', 'metric')
+
+  const storedValues = [min, max].map((limit) => validate(name, String(limit), 'metric').value)
+
+  expect(storedValues.map((value) => validate(name, value).kind)).toEqual(['ok', 'ok'])
+})
+
 test('a fraction is rejected where the field is an integer', () => {
   expect(validate('cooldownMin', '2,5')).toEqual({ kind: 'notAnInteger' })
 })

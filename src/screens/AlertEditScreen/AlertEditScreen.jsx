@@ -87,9 +87,10 @@ export function AlertEditScreen({ navigation, route }) {
       >
         <KindPicker value={inputs.kind} onChange={handleKindChange} />
         <View onLayout={onTargetLayout} style={styles.content}>
-          <RuleFields inputs={inputs} errors={isSubmitted ? errors : {}} onChange={setInput} />
+          <RuleFields inputs={inputs} errors={isSubmitted ? errors : {}} onChange={setInput}>
+            <RuleSummary kind={inputs.kind} rule={rule} />
+          </RuleFields>
         </View>
-        <RuleSummary kind={inputs.kind} rule={rule} />
         {!home && requiresHome(inputs.kind) && (
           <Notice
             tone="warning"

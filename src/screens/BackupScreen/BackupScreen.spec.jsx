@@ -90,10 +90,13 @@ test.each([
 test('settings that could not be stored are applied again at the next launch', async () => {
   const app = await chooseFile(await createBackupFile())
   await waitForPersistence()
+  // redux-persist logs each failed write.
+  jest.spyOn(console, 'error').mockImplementation(() => {})
   const setItem = jest.spyOn(app.platform.settingsStorage, 'setItem')
   setItem.mockRejectedValue(new Error('ENOSPC'))
   await confirmRestore(app)
   setItem.mockRestore()
+  console.error.mockRestore()
 
   await app.restart()
 

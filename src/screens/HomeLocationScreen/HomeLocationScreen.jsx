@@ -80,7 +80,7 @@ export function HomeLocationScreen({ navigation }) {
         <View style={isLandscape ? styles.sideForm : commonStyles.fill}>
           <ScreenContent
             ref={scrollRef}
-            contentStyle={styles.content}
+            contentStyle={[styles.content, isLandscape && styles.sideContent]}
             footer={
               <AppButton label={t('common.save')} onPress={handleSave} style={commonStyles.fill} />
             }
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   content: { gap: 12 },
   topMap: { flexGrow: 1, minHeight: 220 },
   sideMap: { flex: 1, marginLeft: SIZES.margin },
-  sideForm: { width: 360 }
+  sideForm: { width: 360 },
+  sideContent: { paddingTop: 8 }
 })

@@ -66,7 +66,7 @@ export function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   column: { maxWidth: 480, justifyContent: 'center', gap: 0 },
   columns: { maxWidth: 900, flexDirection: 'row', alignItems: 'center', gap: 24 },
-  introduction: { flexGrow: 1, maxHeight: 520, justifyContent: 'center' },
+  introduction: { flexGrow: 1, maxHeight: 400, justifyContent: 'center' },
   sideIntroduction: { flex: 0.8, alignSelf: 'stretch', justifyContent: 'center' },
   tagline: { marginTop: 4, textAlign: 'center', fontSize: 15, lineHeight: 22, paddingBottom: 12 },
   form: { gap: 8, paddingTop: 8 }

@@ -29,8 +29,11 @@ function ValueField({ kind, text, error, onChangeText }) {
   )
 }
 
-/** The fields of `inputs.kind`. `onChange` receives the name of an input and its text. */
-export function RuleFields({ inputs, errors, onChange }) {
+/**
+ * The fields of `inputs.kind`, then `children`, then the cooldown. `onChange` receives the name of
+ * an input and its text.
+ */
+export function RuleFields({ inputs, errors, onChange, children }) {
   const { t } = useTranslation()
   const { kind } = inputs
   const { valuePattern, numberNames } = ALERT_RULE_INPUTS[kind]
@@ -54,6 +57,7 @@ export function RuleFields({ inputs, errors, onChange }) {
       {numberNames.map((name) => (
         <NumberField key={name} label={t(`alerts.edit.fields.${name}`)} {...getNumberProps(name)} />
       ))}
+      {children}
       <NumberField
         label={t('alerts.edit.cooldown')}
         suffix={t('alerts.edit.cooldownUnit')}

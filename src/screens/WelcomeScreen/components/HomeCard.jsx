@@ -40,8 +40,8 @@ export function HomeCard({ onEdit }) {
   const session = useSession()
   const { hasLargeText } = useLayout()
   const home = useSelector(selectStoredHome)
-  const { locate, isLocating, failure } = useDeviceLocation((position) =>
-    dispatch(setHomePosition(position, session.getServices().reference))
+  const { locate, isLocating, failure } = useDeviceLocation(async (position) =>
+    dispatch(setHomePosition(position, await session.getReference()))
   )
   const isPinRequired = !home && failure === 'denied'
 

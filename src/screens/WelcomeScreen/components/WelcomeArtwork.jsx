@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   area: {
     flexGrow: 1,
     minHeight: MIN_HEIGHT,
-    maxHeight: HEIGHT * 1.3,
+    maxHeight: HEIGHT * 1.1,
     marginHorizontal: -SIZES.margin
   },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
