@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 
 const TEST_FILES = ['**/*.spec.{js,jsx}']
-const CORE_FILES = ['src/{receivers,reference,tracking,logbook,pipeline,demo}/**']
+const CORE_FILES = ['src/{receivers,reference,tracking,logbook,pipeline,demo,playback}/**']
 
 const DEV_IMPORTS = { regex: '(^|/)(dev|e2e|bench|scripts)/', message: 'src/ ships without it.' }
 const PLATFORM_IMPORTS = {

@@ -1,11 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit'
 
+import { DEFAULT_SIGHTING_THRESHOLDS } from '../../tracking'
+
 export const DEFAULT_SETTINGS = {
   home: null,
   units: 'imperial',
-  lowPassFt: 2000,
-  lowPassNm: 5,
-  closeNm: 2,
+  ...DEFAULT_SIGHTING_THRESHOLDS,
   retentionDays: null,
   demo: false,
   disclaimerAccepted: false,
