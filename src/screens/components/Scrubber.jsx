@@ -6,8 +6,6 @@ import {
   useTapGesture
 } from 'react-native-gesture-handler'
 
-// A drag that starts vertically belongs to the enclosing scroll view.
-const DRAG_THRESHOLDS = { activeOffsetX: [-6, 6], failOffsetY: [-12, 12] }
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 /**
@@ -27,8 +25,9 @@ export function Scrubber({
 }) {
   const moveToTouch = ({ x }) => onChange(Math.round(xScale.invert(x)))
   const drag = usePanGesture({
-    ...DRAG_THRESHOLDS,
-    testID: 'scrubber-drag',
+    activeOffsetX: [-6, 6],
+    // A drag that starts vertically belongs to the enclosing scroll view.
+    failOffsetY: [-12, 12],
     disableReanimated: true,
     onActivate: () => onDragChange?.(true),
     onUpdate: moveToTouch,
