@@ -4,7 +4,7 @@ import { buildFlight, buildSighting, buildTrackPoint } from './logbookFixtures'
 import { TEST_HOME } from './storedState'
 
 /** Ten minutes of points, 10 s apart, that descend eastwards from 12,000 ft and pass north of Home. */
-export function buildDescentTrack(startAt) {
+function buildDescentTrack(startAt) {
   const closestPosition = getDestination(TEST_HOME, 0, 1.5)
   return Array.from({ length: 61 }, (_, index) =>
     buildTrackPoint({

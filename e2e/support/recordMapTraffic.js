@@ -8,14 +8,21 @@ export function recordMapTraffic(page) {
   })
 }
 
-/** The aircraft in the last traffic message that the live map received. */
-export async function listMapAircraft(page) {
+/** The last message of `type` that the map of the topmost screen received, if any. */
+export async function findLastMapMessage(page, type) {
   const texts = await page
-    .frameLocator('iframe')
+    .locator('iframe')
+    .last()
+    .contentFrame()
     .locator('body')
     .evaluate(() => window.receivedMessages)
-  const message = texts
+  return texts
     .map((text) => decodeMessage(text, APP_MESSAGE))
-    .findLast((decoded) => decoded?.type === APP_MESSAGE.traffic)
+    .findLast((decoded) => decoded?.type === type)
+}
+
+/** The aircraft in the last traffic message that the map received. */
+export async function listMapAircraft(page) {
+  const message = await findLastMapMessage(page, APP_MESSAGE.traffic)
   return message ? decodeTraffic(message).reports : []
 }

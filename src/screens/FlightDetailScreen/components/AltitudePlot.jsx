@@ -25,7 +25,7 @@ export const AltitudePlot = memo(function AltitudePlot({ track, chart, width }) 
       {(isEmpty ? [0] : yScale.ticks(Y_TICK_COUNT)).map((tick) => (
         <Fragment key={tick}>
           <Line x1={left} x2={right} y1={yScale(tick)} y2={yScale(tick)} stroke={COLORS.outline} />
-          <ChartText x={0} y={yScale(tick) + 4} textAnchor="start">
+          <ChartText x={0} y={yScale(tick)} textAnchor="start">
             {tick < 1000 ? tick : t('history.chart.thousands', { value: tick / 1000 })}
           </ChartText>
         </Fragment>

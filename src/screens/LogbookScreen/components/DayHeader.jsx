@@ -23,7 +23,7 @@ export function DayHeader({ dayStartMs, filter }) {
       <AppText variant="label" role="heading" numberOfLines={1} style={styles.title}>
         {formatDay(dayStartMs, { hasWeekday: true })}
         {count !== undefined && (
-          <AppText variant="caption">{`  ${t('common.flightCount', { count })}`}</AppText>
+          <AppText variant="caption">{`\u2002${t('common.flightCount', { count })}`}</AppText>
         )}
       </AppText>
       <AppText variant="caption" style={columnStyles.altitude} aria-hidden>

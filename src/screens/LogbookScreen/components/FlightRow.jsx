@@ -50,7 +50,9 @@ function Identity({ flight, kinds, searchText }) {
         ))}
       </View>
       <AppText variant="monoCaption">
-        {renderValue(flight.registration)} · {renderValue(flight.typeCode)}
+        {renderValue(flight.registration)}
+        <AppText variant="caption"> · </AppText>
+        {renderValue(flight.typeCode)}
       </AppText>
       {unlistedMatch && (
         <AppText variant="caption" numberOfLines={1}>

@@ -6,10 +6,16 @@ import { PLAYBACK_SPEEDS } from '../../../playback'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, SIZES } from '../../../styles/tokens'
 import { HOUR_MS } from '../../../tools/time'
-import { AppText, IconButton, SegmentedControl } from '../../../ui'
+import { AppButton, AppText, IconButton, SegmentedControl } from '../../../ui'
 import { usePlaybackValue } from '../usePlayback'
 import { PlaybackDayChip } from './PlaybackDayChip'
 import { Timeline } from './Timeline'
+
+const HOUR_BUTTON_PROPS = {
+  mode: 'text',
+  color: COLORS.textSecondary,
+  style: { paddingHorizontal: 4 }
+}
 
 function PlaybackClock({ playback }) {
   const { formatTime } = useFormatters()
@@ -46,9 +52,10 @@ export function PlaybackControls({ playback, hour, style }) {
       </View>
       <Timeline playback={playback} hour={hour} />
       <View style={styles.buttons}>
-        <IconButton
-          icon="rewind-60"
-          label={t('playback.previousHour')}
+        <AppButton
+          {...HOUR_BUTTON_PROPS}
+          label={t('playback.minusHour')}
+          aria-label={t('playback.previousHour')}
           onPress={() => seekBy(-HOUR_MS)}
         />
         <IconButton
@@ -58,9 +65,10 @@ export function PlaybackControls({ playback, hour, style }) {
           onPress={isPlaying ? playback.pause : playback.play}
           style={styles.play}
         />
-        <IconButton
-          icon="fast-forward-60"
-          label={t('playback.nextHour')}
+        <AppButton
+          {...HOUR_BUTTON_PROPS}
+          label={t('playback.plusHour')}
+          aria-label={t('playback.nextHour')}
           disabled={hour.toMs > hour.endMs}
           onPress={() => seekBy(HOUR_MS)}
         />

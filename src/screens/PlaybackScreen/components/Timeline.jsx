@@ -8,7 +8,7 @@ import { joinParts, useFormatters } from '../../../i18n'
 import { isLoggedAt } from '../../../playback'
 import { COLORS, SIZES } from '../../../styles/tokens'
 import { MINUTE_MS, SECOND_MS } from '../../../tools/time'
-import { AppText } from '../../../ui'
+import { AppText, Icon, useLayout } from '../../../ui'
 import { Scrubber } from '../../components/Scrubber'
 import { usePlaybackValue } from '../usePlayback'
 
@@ -20,6 +20,7 @@ const CENTER_Y = SIZES.touchTarget / 2
 export function Timeline({ playback, hour }) {
   const { t } = useTranslation()
   const { formatTime } = useFormatters()
+  const { hasLargeText } = useLayout()
   const [width, setWidth] = useState(0)
   const timeMs = usePlaybackValue(playback, (state) => state.timeMs - (state.timeMs % SECOND_MS))
   const { fromMs, toMs, endMs, periods } = hour
@@ -80,7 +81,14 @@ export function Timeline({ playback, hour }) {
       </Scrubber>
       <View aria-hidden style={styles.axis}>
         <AppText variant="caption">{formatTime(fromMs)}</AppText>
-        <AppText variant="caption">{t('playback.dottedKey')}</AppText>
+        {!hasLargeText && (
+          <View style={styles.key}>
+            <View style={styles.loggedSample} />
+            <AppText variant="caption">{t('playback.logged')}</AppText>
+            <Icon name="dots-horizontal" size={16} color={COLORS.stale} />
+            <AppText variant="caption">{t('playback.notLogged')}</AppText>
+          </View>
+        )}
         <AppText variant="caption">{formatTime(toMs)}</AppText>
       </View>
     </>
@@ -88,6 +96,8 @@ export function Timeline({ playback, hour }) {
 }
 
 const styles = StyleSheet.create({
+  key: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  loggedSample: { width: 12, height: 6, borderRadius: 3, backgroundColor: COLORS.playback },
   track: { height: SIZES.touchTarget },
   thumb: {
     position: 'absolute',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { getAircraftName, useFormatters } from '../../../i18n'
 import { commonStyles } from '../../../styles/commonStyles'
-import { COLORS, getAltitudeColor, SIZES } from '../../../styles/tokens'
+import { getAltitudeColor, SIZES } from '../../../styles/tokens'
 import { AppText, Silhouette, Touchable } from '../../../ui'
 import { useAircraftDescription } from '../../components/useAircraftDescription'
 
@@ -35,11 +35,9 @@ export function NewAirframeRow({ card: { at, flight } }) {
 const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.touchTarget,
-    marginLeft: 12,
-    paddingLeft: 12,
+    paddingLeft: 26,
     paddingRight: SIZES.margin,
-    borderLeftWidth: 2,
-    borderColor: COLORS.outline,
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: 26
