@@ -21,6 +21,10 @@ const VERSION_1 = [
   // A newest-first search decodes each index page that it touches, and merge work is counted in
   // pages. Small pages shorten both.
   "INSERT INTO flightSearch (flightSearch, rank) VALUES ('pgsz', 500)",
+  // Deleted entries leave in the regular merges. A merge of only deleted entries, which deletemerge
+  // would start, writes no page and so runs to its end within one transaction.
+  "INSERT INTO flightSearch (flightSearch, rank) VALUES ('deletemerge', 0)",
+  "INSERT INTO flightSearch (flightSearch, rank) VALUES ('automerge', 2)",
 
   `CREATE TABLE track (${FLIGHT_ID} PRIMARY KEY, data BLOB NOT NULL)`,
   `CREATE TABLE trackChunk (id INTEGER PRIMARY KEY, ${FLIGHT_ID}, data BLOB NOT NULL)`,

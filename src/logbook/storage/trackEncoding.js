@@ -14,69 +14,96 @@ import varint from 'varint'
 const MS_PER_UNIT = 100
 const UNITS_PER_DEGREE = 100_000
 const UNITS_PER_KT = 10
+const MAX_PREDICTED_INTERVAL = 60_000 / MS_PER_UNIT
 
 const encodeZigzag = (value) => (value < 0 ? -2 * value - 1 : 2 * value)
 const decodeZigzag = (code) => (code % 2 === 1 ? -(code + 1) / 2 : code / 2)
 
-// Each function below encodes or decodes one field as differences from its previous value.
+// A codec stores one field of consecutive points. An instance either encodes or decodes one blob.
 
-function createDeltaEncoder() {
+/** Codes an integer as the difference from its previous value. */
+function createDeltaCodec() {
   let previous = 0
-  return (value) => {
-    const delta = Math.round(value) - previous
-    previous += delta
-    return encodeZigzag(delta)
+  return {
+    encode(value) {
+      const delta = value - previous
+      previous = value
+      return encodeZigzag(delta)
+    },
+    decode: (code) => (previous += decodeZigzag(code))
   }
 }
 
-function createDeltaDecoder() {
+/** Codes a coordinate as the difference from where its previous rate of change leads. */
+function createCoordinateCodec() {
   let previous = 0
-  return (code) => (previous += decodeZigzag(code))
+  let rate = 0
+  const predictValue = (interval) =>
+    previous + (Math.abs(interval) <= MAX_PREDICTED_INTERVAL ? Math.round(rate * interval) : 0)
+
+  function advanceTo(value, interval) {
+    rate = interval > 0 ? (value - previous) / interval : 0
+    previous = value
+  }
+
+  return {
+    encode(degrees, interval) {
+      const value = Math.round(degrees * UNITS_PER_DEGREE)
+      const code = encodeZigzag(value - predictValue(interval))
+      advanceTo(value, interval)
+      return code
+    },
+    decode(code, interval) {
+      advanceTo(predictValue(interval) + decodeZigzag(code), interval)
+      return previous / UNITS_PER_DEGREE
+    }
+  }
 }
 
-// The code of a nullable field has a flag in bit 0. The other bits are 0 for null, or else the
-// delta code plus 1.
-
-function createNullableEncoder(unitsPerValue) {
-  const encodeDelta = createDeltaEncoder()
-  return (value, flag) =>
-    (value === null ? 0 : encodeDelta(value * unitsPerValue) + 1) * 2 + (flag ? 1 : 0)
+/** Codes a flag in bit 0, and in the other bits 0 for null or else the delta code plus 1. */
+function createNullableCodec(unitsPerValue) {
+  const { encode, decode } = createDeltaCodec()
+  return {
+    encode: (value, flag) =>
+      (value === null ? 0 : encode(Math.round(value * unitsPerValue)) + 1) * 2 + (flag ? 1 : 0),
+    decode: (code) => (code < 2 ? null : decode(Math.floor(code / 2) - 1) / unitsPerValue)
+  }
 }
 
-function createNullableDecoder(unitsPerValue) {
-  const decodeDelta = createDeltaDecoder()
-  return (code) => (code < 2 ? null : decodeDelta(Math.floor(code / 2) - 1) / unitsPerValue)
+function createCodecs() {
+  return {
+    lat: createCoordinateCodec(),
+    lon: createCoordinateCodec(),
+    altitude: createNullableCodec(1),
+    speed: createNullableCodec(UNITS_PER_KT)
+  }
 }
 
 /** Encodes track points as five varints each. */
 export function encodeTrack(points) {
-  const encodeTime = createDeltaEncoder()
-  const encodeLat = createDeltaEncoder()
-  const encodeLon = createDeltaEncoder()
-  const encodeAltitude = createNullableEncoder(1)
-  const encodeSpeed = createNullableEncoder(UNITS_PER_KT)
+  const codecs = createCodecs()
   const bytes = []
   const writeCode = (code) => varint.encode(code, bytes, bytes.length)
+  let time = 0
 
   for (const point of points) {
-    writeCode(encodeTime(point.t / MS_PER_UNIT))
-    writeCode(encodeLat(point.lat * UNITS_PER_DEGREE))
-    writeCode(encodeLon(point.lon * UNITS_PER_DEGREE))
-    writeCode(encodeAltitude(point.altFt, point.isOnGround))
-    writeCode(encodeSpeed(point.gsKt, point.startsSegment))
+    const interval = Math.round(point.t / MS_PER_UNIT) - time
+    time += interval
+    writeCode(encodeZigzag(interval))
+    writeCode(codecs.lat.encode(point.lat, interval))
+    writeCode(codecs.lon.encode(point.lon, interval))
+    writeCode(codecs.altitude.encode(point.altFt, point.isOnGround))
+    writeCode(codecs.speed.encode(point.gsKt, point.startsSegment))
   }
   return new Uint8Array(bytes)
 }
 
 /** @returns {TrackPoint[]} */
 export function decodeTrack(bytes) {
-  const decodeTime = createDeltaDecoder()
-  const decodeLat = createDeltaDecoder()
-  const decodeLon = createDeltaDecoder()
-  const decodeAltitude = createNullableDecoder(1)
-  const decodeSpeed = createNullableDecoder(UNITS_PER_KT)
+  const codecs = createCodecs()
   const points = []
   let offset = 0
+  let time = 0
 
   function readCode() {
     const code = varint.decode(bytes, offset)
@@ -85,18 +112,19 @@ export function decodeTrack(bytes) {
   }
 
   while (offset < bytes.length) {
-    const t = decodeTime(readCode()) * MS_PER_UNIT
-    const lat = decodeLat(readCode()) / UNITS_PER_DEGREE
-    const lon = decodeLon(readCode()) / UNITS_PER_DEGREE
+    const interval = decodeZigzag(readCode())
+    time += interval
+    const lat = codecs.lat.decode(readCode(), interval)
+    const lon = codecs.lon.decode(readCode(), interval)
     const altitudeCode = readCode()
     const speedCode = readCode()
     points.push({
-      t,
+      t: time * MS_PER_UNIT,
       lat,
       lon,
-      altFt: decodeAltitude(altitudeCode),
+      altFt: codecs.altitude.decode(altitudeCode),
       isOnGround: altitudeCode % 2 === 1,
-      gsKt: decodeSpeed(speedCode),
+      gsKt: codecs.speed.decode(speedCode),
       startsSegment: speedCode % 2 === 1
     })
   }
