@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Modal, Portal } from 'react-native-paper'
@@ -14,6 +15,10 @@ import { AppText } from './AppText'
 export function AppDialog({ title, message, actions, onDismiss, children }) {
   const { t } = useTranslation()
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
+  const [contentHeight, setContentHeight] = useState(0)
+  const [visibleHeight, setVisibleHeight] = useState(Infinity)
+  const isScrollable = contentHeight > visibleHeight + 1
+
   return (
     <Portal>
       <Modal
@@ -25,13 +30,20 @@ export function AppDialog({ title, message, actions, onDismiss, children }) {
         contentContainerStyle={styles.dialog}
       >
         <View role="dialog" aria-label={title} style={commonStyles.shrink}>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+            onContentSizeChange={(width, height) => setContentHeight(height)}
+            onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
+          >
             <AppText variant="title" role="heading">
               {title}
             </AppText>
             {message ? <AppText>{message}</AppText> : null}
             {children}
           </ScrollView>
+          {isScrollable && <View style={styles.scrollDivider} />}
           <View style={[commonStyles.wrappingRow, styles.actions]}>{actions}</View>
         </View>
       </Modal>
@@ -49,5 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.raised
   },
   content: { padding: 24, paddingBottom: 8, gap: 12 },
+  scrollDivider: { height: 1, backgroundColor: COLORS.fieldBorder },
   actions: { justifyContent: 'flex-end', paddingHorizontal: SIZES.margin, paddingBottom: 12 }
 })
