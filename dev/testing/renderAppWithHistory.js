@@ -6,12 +6,28 @@ import { renderApp } from './renderApp'
 import { pressByRole } from './renderAppWithTraffic'
 import { buildState } from './storedState'
 
+/** Returns `failQueries(pattern)`, which rejects the reads whose SQL matches, until null is passed. */
+function interceptQueries(database) {
+  const { open } = database
+  let failingPattern = null
+  database.open = async (fileName) => {
+    const connection = await open(fileName)
+    const query = (sql, params) =>
+      failingPattern?.test(sql)
+        ? Promise.reject(new Error('disk I/O error'))
+        : connection.query(sql, params)
+    return { ...connection, query }
+  }
+  return (pattern) => (failingPattern = pattern)
+}
+
 /**
  * Renders the tab `tabName` on a logbook with `entries` of `writeHistory`. The result has the mock
- * `receiver`, which hears nothing at first. Other options are settings.
+ * `receiver`, which hears nothing at first, and `failQueries`. Other options are settings.
  */
 export async function renderAppWithHistory(tabName, entries, settings) {
   const testPlatform = createTestPlatform()
+  const failQueries = interceptQueries(testPlatform.platform.database)
   const receiver = testPlatform.startReceiver({ aircraft: [] })
   const app = await renderApp({
     testPlatform,
@@ -20,7 +36,7 @@ export async function renderAppWithHistory(tabName, entries, settings) {
   })
   await pressByRole(app, 'tab', tabName)
   await app.advanceClock(1)
-  return { ...app, receiver }
+  return { ...app, receiver, failQueries }
 }
 
 /** Renders the detail of the first of `entries`, which must have a callsign. */

@@ -1,3 +1,4 @@
+import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { writeHistory } from '../../../dev/testing/historyFixtures'
 import { buildState } from '../../../dev/testing/storedState'
 import { MINUTE_MS, SECOND_MS } from '../../../src/tools/time'
@@ -61,6 +62,7 @@ export async function demo({ app, page, capture }) {
   await openTab(page, 'Sightings')
   await capture('demo-sightings')
   await openTab(page, 'Logbook')
+  await page.getByRole('heading', { name: 'Today' }).first().waitFor()
   await capture('demo-logbook')
   await page.getByRole('searchbox').fill('N5')
   await capture('demo-search')
@@ -68,6 +70,7 @@ export async function demo({ app, page, capture }) {
     .getByRole('button', { name: /N5.*M.*M, / })
     .first()
     .click()
+  await page.locator('iframe').nth(1).contentFrame().getByText('OpenStreetMap').waitFor()
   await capture('demo-flight')
   await page
     .getByRole('button', { name: /^Play back/ })
@@ -130,4 +133,37 @@ export async function corruptLogbook({ app, page, capture }) {
   await pressButton(page, 'Not now')
   await openTab(page, 'Logbook')
   await capture('corrupt-logbook')
+}
+
+export async function liveUpdates({ app, page, capture }) {
+  const roof = await app.startReceiver({ aircraft: [] })
+  const flights = Array.from({ length: 40 }, (_, index) => ({
+    ...FLIGHTS[3],
+    ageMin: 20 + index * 90
+  }))
+  await app.open({
+    state: buildState({ receivers: [roof] }),
+    writeLogbook: writeHistory(Date.now(), flights)
+  })
+  await openTab(page, 'Logbook')
+  await page
+    .getByRole('button', { name: /^N540SY,/ })
+    .first()
+    .hover()
+  await page.mouse.wheel(0, 400)
+  roof.setBehavior({ aircraft: THREE_AIRCRAFT })
+  await app.advanceClock(15 * SECOND_MS, 5 * SECOND_MS)
+  await capture('new-flights')
+  await pressButton(page, 'New flights')
+  await pressButton(page, /^KLM1234,/)
+  await capture('flight-open')
+  await pressButton(page, 'Play back KLM1234')
+  await page.getByRole('radio', { name: '60 times speed' }).click()
+  await capture('playback-end')
+  await pressButton(page, 'Open the flight of KLM1234')
+  await pressButton(page, 'Delete flight')
+  await page.getByRole('button', { name: 'Delete', exact: true }).click()
+  await page.getByText('Not live').waitFor()
+  await page.getByRole('button', { name: 'Back', exact: true }).click()
+  await capture('flight-missing')
 }

@@ -104,3 +104,24 @@ it('numbers several removed receivers', async () => {
   await pressByRole(app, 'button', 'Heard by: All receivers')
   expect(screen.getByRole('radio', { name: 'Removed receiver 2' })).toBeOnTheScreen()
 })
+
+it('recovers from a failed query', async () => {
+  const app = await renderLogbook()
+  app.failQueries(/sightingKinds/)
+  await searchFor(app, 'klm')
+  expect(screen.getByText('The logbook could not be read')).toBeOnTheScreen()
+
+  app.failQueries(null)
+  await pressByRole(app, 'button', 'Try again')
+  expect(listCallsigns()).toEqual(['KLM601'])
+})
+
+it('shows the filter of a report as a removable chip', async () => {
+  const app = await renderAppWithHistory('Reports', FLIGHTS)
+  await pressByRole(app, 'button', /^KLM Royal Dutch Airlines/)
+  await app.advanceClock(1)
+  expect(listCallsigns()).toEqual(['KLM601'])
+  expect(
+    screen.getByRole('button', { name: 'Remove filter: KLM Royal Dutch Airlines' })
+  ).toBeOnTheScreen()
+})

@@ -81,3 +81,12 @@ it('opens playback from the tile of a card', async () => {
   await pressByRole(app, 'button', 'Play back DAL543')
   expect(getCard('Open the flight of DAL543')).toBeOnTheScreen()
 })
+
+it('updates the count of an expanded group after a member is deleted', async () => {
+  const app = await renderFeed(NEW_AIRFRAMES)
+  await pressByRole(app, 'button', '3 new airframes')
+  await pressByRole(app, 'button', 'N3AA')
+  await pressByRole(app, 'button', 'Delete flight')
+  await pressByRole(app, 'button', 'Delete')
+  expect(await screen.findByText('2 new airframes')).toBeOnTheScreen()
+})

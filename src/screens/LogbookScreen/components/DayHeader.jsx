@@ -26,12 +26,14 @@ export function DayHeader({ dayStartMs, filter }) {
           <AppText variant="caption">{`\u2002${t('common.flightCount', { count })}`}</AppText>
         )}
       </AppText>
-      <AppText variant="caption" style={columnStyles.altitude} aria-hidden>
-        {t('history.logbook.maxAltitude')}
-      </AppText>
-      <AppText variant="caption" style={columnStyles.distance} aria-hidden>
-        {t('history.flight.closest')}
-      </AppText>
+      <View aria-hidden style={columnStyles.measurements}>
+        <AppText variant="caption" style={columnStyles.altitude}>
+          {t('history.logbook.maxAltitude')}
+        </AppText>
+        <AppText variant="caption" style={columnStyles.distance}>
+          {t('history.flight.closest')}
+        </AppText>
+      </View>
     </View>
   )
 }

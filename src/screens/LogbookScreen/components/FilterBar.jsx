@@ -28,7 +28,18 @@ function ExactFilterChip({ field, value, onRemove }) {
 /** The filter chips and `total`, which is the result of `countFlights` once it is known. */
 export function FilterBar({ filter, total, onChange, style }) {
   const { t } = useTranslation()
-  const { isWide } = useLayout()
+  const { isWide, hasLargeText } = useLayout()
+  const isCountBelow = hasLargeText && !isWide
+  const count = (
+    <AppText variant="caption">
+      {total
+        ? t(total.isCapped ? 'history.logbook.cappedCount' : 'common.flightCount', {
+            count: total.count
+          })
+        : '\u00a0'}
+    </AppText>
+  )
+
   return (
     <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
       <View style={style}>
@@ -48,13 +59,7 @@ export function FilterBar({ filter, total, onChange, style }) {
               />
             </View>
           </ScrollView>
-          {total && (
-            <AppText variant="caption">
-              {t(total.isCapped ? 'history.logbook.cappedCount' : 'common.flightCount', {
-                count: total.count
-              })}
-            </AppText>
-          )}
+          {!isCountBelow && count}
         </View>
         <View style={commonStyles.wrappingRow}>
           {EXACT_FIELDS.filter((field) => filter[field]).map((field) => (
@@ -65,6 +70,7 @@ export function FilterBar({ filter, total, onChange, style }) {
               onRemove={() => onChange({ [field]: null })}
             />
           ))}
+          {isCountBelow && count}
         </View>
       </View>
     </MaxFontScaleContext>

@@ -113,18 +113,20 @@ export function FlightRow({ flight, sightings, searchText }) {
           </AppText>
         )}
       </View>
-      <ValueText
-        {...formatMeasurement('altitude', flight.maxAltFt)}
-        variant="label"
-        numberOfLines={1}
-        style={columnStyles.altitude}
-      />
-      <ValueText
-        {...formatMeasurement('distance', flight.minDistNm)}
-        variant="label"
-        numberOfLines={1}
-        style={columnStyles.distance}
-      />
+      <View style={columnStyles.measurements}>
+        <ValueText
+          {...formatMeasurement('altitude', flight.maxAltFt)}
+          variant="label"
+          numberOfLines={1}
+          style={columnStyles.altitude}
+        />
+        <ValueText
+          {...formatMeasurement('distance', flight.minDistNm)}
+          variant="label"
+          numberOfLines={1}
+          style={columnStyles.distance}
+        />
+      </View>
     </Touchable>
   )
 }

@@ -26,7 +26,7 @@ export function PlaybackButton({ filter, isFiltered }) {
       onPress={() =>
         navigation.navigate('Playback', {
           atMs: flight.firstSeenAt,
-          hex: filter.text ? flight.hex : null
+          hex: filter.text || filter.hex ? flight.hex : null
         })
       }
     />

@@ -2,19 +2,22 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, View } from 'react-native'
 
 import { COLORS, FONTS, SIZES } from '../../../styles/tokens'
-import { DENSE_MAX_FONT_SCALE, Icon, IconButton } from '../../../ui'
+import { DENSE_MAX_FONT_SCALE, Icon, IconButton, useLayout } from '../../../ui'
 
 const MAX_TEXT_LENGTH = 100
 
 export function SearchField({ text, onChangeText, onSubmit, style }) {
   const { t } = useTranslation()
+  const { hasLargeText, isShort } = useLayout()
   return (
     <View style={[styles.field, style]}>
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
         aria-label={t('history.logbook.search')}
-        placeholder={t('history.logbook.searchHint')}
+        placeholder={t(
+          hasLargeText || isShort ? 'history.logbook.shortSearchHint' : 'history.logbook.searchHint'
+        )}
         placeholderTextColor={COLORS.textMuted}
         selectionColor={COLORS.primary}
         value={text}

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -17,6 +17,13 @@ import { PlaybackControls } from './PlaybackControls'
 import { PlaybackNotice } from './PlaybackNotice'
 
 const LEGEND_CLEARANCE = 44
+const AIRCRAFT_ZOOM = 9
+
+/** A view around the aircraft `hex` in the current frame, or null when it is not there. */
+function getAircraftView(playback, hex) {
+  const aircraft = playback.getState().frame.aircraft.find((entry) => entry.hex === hex)
+  return aircraft ? { lat: aircraft.lat, lon: aircraft.lon, zoom: AIRCRAFT_ZOOM } : null
+}
 
 /** The framed map and the controls. Only their leaf components render as the time advances. */
 export function PlaybackView({ startMs, initialHex }) {
@@ -28,7 +35,12 @@ export function PlaybackView({ startMs, initialHex }) {
   const playback = usePlayback(startMs)
   const hour = usePlayedHour(playback)
   const [selectedHex, setSelectedHex] = useState(initialHex)
-  // A selection ends the map's automatic view, which has to see the traffic first.
+  // The map chooses its first view from the first frame, so it waits for that.
+  const hasFrame = usePlaybackValue(playback, ({ frame }) => frame.timeMs > 0)
+  const initialCenter = useMemo(
+    () => (hasFrame ? getAircraftView(playback, initialHex) : null),
+    [hasFrame, playback, initialHex]
+  )
   const isSelectionShown = usePlaybackValue(playback, ({ frame }) =>
     frame.aircraft.some(({ hex }) => hex === selectedHex)
   )
@@ -41,13 +53,14 @@ export function PlaybackView({ startMs, initialHex }) {
         <MapView
           style={StyleSheet.absoluteFill}
           accessibilityLabel={t('playback.mapLabel')}
-          isVisible={useIsVisible()}
+          isVisible={useIsVisible() && hasFrame}
+          initialCenter={initialCenter}
           home={home}
           units={units}
           languageTag={languageTag}
           insets={{ top: LEGEND_CLEARANCE }}
           trafficSource={playback.trafficSource}
-          selectedHex={isSelectionShown ? selectedHex : null}
+          selectedHex={selectedHex}
           onSelect={setSelectedHex}
         />
         <View style={styles.overlay}>

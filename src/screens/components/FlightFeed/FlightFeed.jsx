@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { commonStyles } from '../../../styles/commonStyles'
@@ -36,6 +38,7 @@ export function FlightFeed({
   isPinned = false,
   onUnpin
 }) {
+  const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const listRef = useRef(null)
   const [isScrolled, setIsScrolled] = useState(false)
@@ -64,7 +67,8 @@ export function FlightFeed({
 
   if (rows.length === 0) {
     if (query.error) return <LogbookQueryError onRetry={query.reload} />
-    return query.isLoading ? null : emptyState
+    if (!query.isLoading) return emptyState
+    return <ActivityIndicator aria-label={t('history.loading')} style={commonStyles.fill} />
   }
   return (
     <View style={commonStyles.fill}>
@@ -79,7 +83,7 @@ export function FlightFeed({
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > TOP_MAX_OFFSET)}
         onViewableItemsChanged={onViewableItemsChanged}
-        onEndReached={query.hasNextPageError ? undefined : query.loadNextPage}
+        onEndReached={isFrozen && !query.hasNextPageError ? query.loadNextPage : undefined}
         onEndReachedThreshold={1}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

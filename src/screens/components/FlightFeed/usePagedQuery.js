@@ -6,7 +6,7 @@ import { useLogbookQuery } from '../../../ui'
 /**
  * Keyset paging over the memoised `loadPage(logbook, cursor)`, which resolves to `{ items,
  * nextCursor }`. Only the first page is ever queried again, so a refresh costs the same at any
- * depth. While `isFrozen`, `items` is a snapshot that grows only at its end.
+ * depth. While `isFrozen`, `items` is a snapshot that `loadNextPage` extends.
  */
 export function usePagedQuery(loadPage, isFrozen) {
   const { logbook } = useServices()
@@ -23,15 +23,19 @@ export function usePagedQuery(loadPage, isFrozen) {
   const page = snapshot ?? firstPage
 
   async function loadNextPage() {
-    if (isLoading || isLoadingNextRef.current || !page?.nextCursor) return
+    if (isLoadingNextRef.current || !snapshot?.nextCursor) return
     isLoadingNextRef.current = true
-    const nextSnapshot = await loadPage(logbook, page.nextCursor).then(
-      ({ items, nextCursor }) => ({ items: [...page.items, ...items], nextCursor }),
-      () => ({ ...page, hasNextPageError: true })
+    const changes = await loadPage(logbook, snapshot.nextCursor).then(
+      ({ items, nextCursor }) => ({
+        items: [...snapshot.items, ...items],
+        nextCursor,
+        hasNextPageError: false
+      }),
+      () => ({ hasNextPageError: true })
     )
     isLoadingNextRef.current = false
     // The snapshot may have been discarded during the query.
-    setSnapshot((current) => (current === storedSnapshot ? { ...nextSnapshot, loadPage } : current))
+    setSnapshot((current) => (current === snapshot ? { ...snapshot, ...changes } : current))
   }
 
   return {
