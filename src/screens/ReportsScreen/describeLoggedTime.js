@@ -14,6 +14,7 @@ function formatRoundedDuration(durationMs, t, { formatDuration }) {
 
 /** For example `Logged 6 h of 24 h`. */
 export function describeLoggedTime({ loggedMs, durationMs }, t, formatters) {
+  if (durationMs === 0) return t('reports.outsideRange')
   return t('reports.logged', {
     logged: formatRoundedDuration(loggedMs, t, formatters),
     total: formatRoundedDuration(durationMs, t, formatters)

@@ -5,6 +5,11 @@ import { COLORS, FONTS } from '../../styles/tokens'
 import { DENSE_MAX_FONT_SCALE } from '../AppText'
 
 const BASE_FONT_SIZE = 11
+const CHARACTER_WIDTH_EM = 0.55
+
+export function estimateTextWidth(text, fontSize) {
+  return text.length * fontSize * CHARACTER_WIDTH_EM
+}
 
 /** The size of chart labels. SVG text does not follow the system font scale by itself. */
 export function useChartFontSize() {

@@ -35,10 +35,7 @@ export function CoverageContent({ coverage }) {
   const plotProps = {
     seriesList: plotted,
     period: coverage
-      ? t('reports.interval', {
-          start: formatDate(coverage.fromMs),
-          end: formatDate(coverage.toMs)
-        })
+      ? t('reports.coverage.since', { date: formatDate(coverage.fromMs) })
       : t('reports.loading')
   }
 

@@ -1,12 +1,13 @@
 import { curveLinearClosed, lineRadial, pointRadial } from 'd3-shape'
-import { Circle, G, Rect } from 'react-native-svg'
+import { Circle, G } from 'react-native-svg'
 
 import { useFormatters } from '../../../i18n'
-import { COLORS, FONTS } from '../../../styles/tokens'
+import { COLORS } from '../../../styles/tokens'
 import { RADIANS_PER_DEGREE } from '../../../tools/geo'
 import { getUnitSymbol } from '../../../tools/units'
-import { ChartText, useChartFontSize } from '../../../ui'
+import { useChartFontSize } from '../../../ui'
 import { createPolarScale } from '../polarScale'
+import { PlotLabel } from './PlotLabel'
 import { PolarGrid } from './PolarGrid'
 import { SeriesPath } from './SeriesPath'
 
@@ -14,30 +15,19 @@ const DEFAULT_MAX_DISTANCE_NM = 100
 
 function FarthestMarker({ series: { color, farthest }, getRadius }) {
   const fontSize = useChartFontSize()
-  const label = useFormatters().formatWithUnit('distance', farthest.distanceNm)
-  const [x, y] = pointRadial(
-    farthest.bearingDeg * RADIANS_PER_DEGREE,
-    getRadius(farthest.distanceNm)
-  )
-  const width = fontSize * (label.length * 0.55 + 1.2)
-  const height = fontSize + 9
-  // The label lies on the inner side of the marker, where the plot's edge cannot clip it.
-  const labelX = x - (width / 2) * Math.sin(farthest.bearingDeg * RADIANS_PER_DEGREE)
-  const labelY = y - Math.sign(y) * height
+  const { formatWithUnit } = useFormatters()
+  const angle = farthest.bearingDeg * RADIANS_PER_DEGREE
+  const [x, y] = pointRadial(angle, getRadius(farthest.distanceNm))
   return (
     <>
       <Circle cx={x} cy={y} r={5} fill={color} stroke={COLORS.surface} strokeWidth={2} />
-      <Rect
-        x={labelX - width / 2}
-        y={labelY - height / 2}
-        width={width}
-        height={height}
-        rx={7}
-        fill={COLORS.text}
+      {/* The label lies on the inner side of the marker, where the plot's edge cannot clip it. */}
+      <PlotLabel
+        x={x - 2 * fontSize * Math.sin(angle)}
+        y={y - 1.8 * fontSize * Math.sign(y)}
+        text={formatWithUnit('distance', farthest.distanceNm)}
+        isHighlighted
       />
-      <ChartText x={labelX} y={labelY} fill={COLORS.background} fontFamily={FONTS.bold}>
-        {label}
-      </ChartText>
     </>
   )
 }
@@ -52,6 +42,8 @@ export function PolarShapes({ seriesList, width, height }) {
   )
   const maxDistanceNm = farthestSeries?.farthest.distanceNm ?? DEFAULT_MAX_DISTANCE_NM
   const { rings, getRadius } = createPolarScale({ maxDistanceNm, radius, units })
+  const outerRing = rings[rings.length - 1]
+  const unit = getUnitSymbol('distance', units)
   const buildOutlinePath = lineRadial()
     .angle((_, sectorIndex, sectors) => (2 * Math.PI * (sectorIndex + 0.5)) / sectors.length)
     .radius(getRadius)
@@ -73,18 +65,13 @@ export function PolarShapes({ seriesList, width, height }) {
       <Circle r={3.5} fill={COLORS.text} />
       {farthestSeries && (
         <>
-          {rings.map((ring, index) => (
-            <ChartText
+          {rings.map((ring) => (
+            <PlotLabel
               key={ring.distance}
-              x={4}
-              y={fontSize - ring.radius}
-              fontFamily={FONTS.condensed}
-              textAnchor="start"
-            >
-              {index === rings.length - 1
-                ? `${formatNumber(ring.distance)} ${getUnitSymbol('distance', units)}`
-                : formatNumber(ring.distance)}
-            </ChartText>
+              x={0}
+              y={-ring.radius + (ring === outerRing ? fontSize : 0)}
+              text={formatNumber(ring.distance) + (ring === outerRing ? ` ${unit}` : '')}
+            />
           ))}
           <FarthestMarker series={farthestSeries} getRadius={getRadius} />
         </>

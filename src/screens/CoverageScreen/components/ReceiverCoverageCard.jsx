@@ -10,12 +10,13 @@ import { AppText, Card, Icon, Stat, Touchable, useLayout } from '../../../ui'
 import { SeriesPath } from './SeriesPath'
 
 const SWATCH_WIDTH = 32
+const COLUMN_WIDTHS = { farthest: '28%', average: '20%', flightsHeard: '26%', exclusive: '25%' }
 
 /** The figures of one receiver. Its heading is the legend entry, and shows or hides its outline. */
 export function ReceiverCoverageCard({ series, isShown, onToggle }) {
   const { t } = useTranslation()
   const { formatMeasurement, formatNumber } = useFormatters()
-  const statStyle = useLayout().hasLargeText && styles.halfWidth
+  const { hasLargeText } = useLayout()
   const { name, farthest, averageNm, flightCount, exclusiveFlightCount } = series
   const { text, unit } = formatMeasurement('distance', farthest?.distanceNm ?? null)
   const stats = {
@@ -49,7 +50,7 @@ export function ReceiverCoverageCard({ series, isShown, onToggle }) {
           <Stat
             key={key}
             label={t(`reports.coverage.${key}`)}
-            style={[styles.stat, statStyle]}
+            style={[styles.stat, { minWidth: hasLargeText ? '50%' : COLUMN_WIDTHS[key] }]}
             {...value}
           />
         ))}
@@ -68,6 +69,5 @@ const styles = StyleSheet.create({
     paddingLeft: SIZES.margin,
     paddingRight: 8
   },
-  stat: { flexGrow: 1, paddingRight: 4 },
-  halfWidth: { minWidth: '50%' }
+  stat: { flexGrow: 1, paddingRight: 4 }
 })

@@ -3,7 +3,7 @@ import { G, Rect } from 'react-native-svg'
 
 import { useFormatters } from '../../../i18n'
 import { COLORS, FONTS } from '../../../styles/tokens'
-import { ChartText, useChartFontSize } from '../../../ui'
+import { ChartText, estimateTextWidth, useChartFontSize } from '../../../ui'
 import { isBucketLogged } from '../buckets'
 import { Hatching } from './Hatching'
 
@@ -11,7 +11,6 @@ const MAX_BAR_WIDTH = 48
 const MIN_BAR_HEIGHT = 2
 const MIN_NONZERO_BAR_HEIGHT = 4
 const LABEL_STEPS = [1, 2, 3, 6, 12, 24]
-const CHARACTER_WIDTH_EM = 0.55
 const LABEL_GAP = 6
 export const METER_HEIGHT = 2
 const METER_GAP = 3
@@ -20,7 +19,7 @@ const METER_GAP = 3
 export function BarShapes({ buckets, selectedIndex, width, height }) {
   const { formatNumber } = useFormatters()
   const fontSize = useChartFontSize()
-  const estimateWidth = (text) => text.length * fontSize * CHARACTER_WIDTH_EM
+  const estimateWidth = (text) => estimateTextWidth(text, fontSize)
 
   const columnWidth = width / buckets.length
   const barWidth = Math.min(columnWidth * 0.72, MAX_BAR_WIDTH)
@@ -58,8 +57,9 @@ export function BarShapes({ buckets, selectedIndex, width, height }) {
           />
         ) : (
           <Hatching
-            {...column}
+            x={index * columnWidth}
             y={topY}
+            width={columnWidth}
             height={baselineY - topY}
             color={isSelected ? COLORS.primary : COLORS.chipBorder}
           />

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { getAircraftName, joinParts, useFormatters } from '../../../i18n'
 import { selectHome } from '../../../store/settings'
-import { Icon, ListCard, ListRow, useLayout, ValueText } from '../../../ui'
+import { SIZES } from '../../../styles/tokens'
+import { AppText, Card, Icon, ListCard, ListRow, useLayout, ValueText } from '../../../ui'
 
 const RECORD_KINDS = [
   { kind: 'farthest', icon: 'arrow-expand', field: 'maxDistNm', quantity: 'distance' },
@@ -34,7 +36,7 @@ function RecordRow({ kind, icon, field, quantity, flight }) {
         right={
           <>
             {!hasLargeText && value}
-            <Icon name="chevron-right" style={CHEVRON_STYLE} />
+            <Icon name="chevron-right" style={styles.chevron} />
           </>
         }
         onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
@@ -56,13 +58,23 @@ function RecordRow({ kind, icon, field, quantity, flight }) {
 }
 
 export function RecordList({ records }) {
+  const { t } = useTranslation()
   return (
-    <ListCard>
-      {RECORD_KINDS.map((recordKind) => (
-        <RecordRow key={recordKind.kind} {...recordKind} flight={records[recordKind.kind]} />
-      ))}
-    </ListCard>
+    <Card style={styles.card}>
+      <AppText variant="label" role="heading" style={styles.title}>
+        {t('reports.records.title')}
+      </AppText>
+      <ListCard>
+        {RECORD_KINDS.map((recordKind) => (
+          <RecordRow key={recordKind.kind} {...recordKind} flight={records[recordKind.kind]} />
+        ))}
+      </ListCard>
+    </Card>
   )
 }
 
-const CHEVRON_STYLE = { marginLeft: -12 }
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  title: { paddingHorizontal: SIZES.margin, paddingTop: 12 },
+  chevron: { marginLeft: -12 }
+})

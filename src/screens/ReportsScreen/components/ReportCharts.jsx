@@ -12,7 +12,8 @@ export function ReportCharts({ report, chartStyle }) {
   const dayGroups = groupDays(report.days)
   // The two days of the 24 h range are both partial, so their mean is no daily figure.
   const hasAverage = report.range !== '24h' && report.days.length > 1
-  const average = formatters.formatNumber(getDailyAverage(report.days))
+  const dailyAverage = getDailyAverage(report.days)
+  const average = formatters.formatNumber(dailyAverage, dailyAverage < 10 ? 1 : 0)
 
   return (
     <>

@@ -16,6 +16,11 @@ export function TopLists({ report, style }) {
   const { hasLargeText } = useLayout()
   const listStyle = !hasLargeText && commonStyles.fill
 
+  function getTypeDetail(typeCode) {
+    const shortName = reference.getTypeShortName(typeCode)
+    return shortName === typeCode ? reference.getTypeName(typeCode) : shortName
+  }
+
   function openLogbook(filter) {
     const fromMs = report.range === 'all' ? null : report.fromMs
     navigation.navigate('Logbook', { filter: { ...filter, fromMs, receiverId: report.receiverId } })
@@ -38,7 +43,7 @@ export function TopLists({ report, style }) {
         emptyMessage={t('reports.top.noTypes')}
         entries={report.topTypes.map(({ typeCode, flightCount }) => ({
           name: typeCode,
-          detail: reference.getTypeShortName(typeCode),
+          detail: getTypeDetail(typeCode),
           flightCount
         }))}
         nameStyle={styles.typeCode}
