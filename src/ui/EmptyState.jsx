@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24, gap: 8 },
   icon: { marginBottom: 8 },
   message: { textAlign: 'center', maxWidth: 320 },
-  actions: { marginTop: 12, gap: 8, minWidth: 200, maxWidth: '100%' }
+  actions: { marginTop: 12, gap: 8, minWidth: 200, maxWidth: 312 }
 })

@@ -4,8 +4,11 @@ import { COLORS, SIZES } from '../styles/tokens'
 import { AppText, DENSE_MAX_FONT_SCALE } from './AppText'
 import { Touchable } from './Touchable'
 
-/** `options` are `{ value, label, accessibilityLabel? }`. Segments are 40 dp in a 48 dp target. */
-export function SegmentedControl({ options, value, onChange, label, style }) {
+/**
+ * `options` are `{ value, label, accessibilityLabel? }`. Segments are 40 dp in a 48 dp target.
+ * In a row, set `fitsContent` or a `flexBasis`: Yoga otherwise gives the control the row's full width.
+ */
+export function SegmentedControl({ options, value, onChange, label, fitsContent = false, style }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map((option, index) => {
@@ -18,7 +21,7 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
             aria-label={option.accessibilityLabel}
             android_ripple={null}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !fitsContent && styles.growing]}
           >
             <View
               style={[
@@ -46,7 +49,8 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
-  target: { flexGrow: 1, flexShrink: 1, minWidth: SIZES.touchTarget, paddingVertical: 4 },
+  target: { flexShrink: 1, minWidth: SIZES.touchTarget, paddingVertical: 4 },
+  growing: { flexGrow: 1 },
   segment: {
     minHeight: 40,
     paddingHorizontal: 10,

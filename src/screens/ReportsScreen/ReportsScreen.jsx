@@ -34,7 +34,11 @@ function FilteredReport() {
         hasFiltersInHeader ? styles.headerFilters : styles.filters
       ]}
     >
-      <RangePicker range={range} onChange={setRange} style={styles.rangePicker} />
+      <RangePicker
+        range={range}
+        onChange={setRange}
+        style={[styles.rangePicker, hasLargeText && styles.largeRangePicker]}
+      />
       <LoggedReceiverFilter receiverId={receiverId} onChange={setReceiverId} />
     </View>
   )
@@ -63,5 +67,6 @@ function FilteredReport() {
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: SIZES.margin, paddingBottom: 4 },
   headerFilters: { width: 420, marginRight: 8 },
-  rangePicker: { flexGrow: 1 }
+  rangePicker: { flexGrow: 1, flexBasis: 192 },
+  largeRangePicker: { flexBasis: 240 }
 })

@@ -72,7 +72,11 @@ export function MapControls({ insets, isWide, isCompact, isCovered, onRecenter }
           <View style={styles.bottomRow}>
             <View style={[styles.bottomLeft, isCompact && isWide && styles.bottomStrip]}>
               {!condition && <AltitudeLegend units={units} style={styles.legend} />}
-              {!condition && isWide && <HomeCard style={styles.card} />}
+              {!condition && isWide && (
+                <HomeCard
+                  style={[styles.card, isCompact ? commonStyles.fill : styles.stackedCard]}
+                />
+              )}
             </View>
             <MapButtons isRow={isCompact && condition !== null} onRecenter={onRecenter} />
           </View>
@@ -101,5 +105,6 @@ const styles = StyleSheet.create({
   bottomStrip: { flexDirection: 'row-reverse', alignItems: 'flex-end', justifyContent: 'flex-end' },
   legend: { pointerEvents: 'none' },
   buttons: { gap: 8, pointerEvents: 'box-none' },
-  card: { width: '100%', maxWidth: 360, flexShrink: 1 }
+  card: { maxWidth: 360 },
+  stackedCard: { width: '100%' }
 })

@@ -76,6 +76,7 @@ export function PlaybackControls({ playback, hour, style }) {
           label={t('playback.speed')}
           options={speedOptions}
           value={speed}
+          fitsContent
           onChange={playback.setSpeed}
           style={styles.speeds}
         />

@@ -20,6 +20,7 @@ export function UnitsRow() {
         accessibilityLabel: t(`settings.units.${value}Label`)
       }))}
       value={selectedUnits}
+      fitsContent={!hasLargeText}
       onChange={(units) => dispatch(updateSettings({ units }))}
     />
   )

@@ -56,7 +56,7 @@ export function ConditionActions({ condition }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { width: '100%', maxWidth: 400, marginTop: 8, flexDirection: 'row', flexWrap: 'wrap' },
+  buttons: { width: '100%', marginTop: 8, flexDirection: 'row', flexWrap: 'wrap' },
   primaryButton: { width: '100%' },
   secondaryButton: { flexGrow: 1 }
 })
