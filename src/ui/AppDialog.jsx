@@ -7,6 +7,10 @@ import { useTranslation } from 'react-i18next'
 import { commonStyles } from '../styles/commonStyles'
 import { COLORS, SIZES } from '../styles/tokens'
 import { AppText } from './AppText'
+import { useLayout } from './hooks/useLayout'
+
+const MAX_WIDTH = 420
+const SIDE_MARGIN = 24
 
 /**
  * A dialog that is open while it is mounted, stays above the keyboard and scrolls.
@@ -15,6 +19,8 @@ import { AppText } from './AppText'
 export function AppDialog({ title, message, actions, onDismiss, children }) {
   const { t } = useTranslation()
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
+  // Not `maxWidth`: on iOS, Paper applies it to the inner of two views and `width` to the outer.
+  const dialogWidth = Math.min(useLayout().width - 2 * SIDE_MARGIN, MAX_WIDTH)
   const [contentHeight, setContentHeight] = useState(0)
   const [visibleHeight, setVisibleHeight] = useState(Infinity)
   const isScrollable = contentHeight > visibleHeight + 1
@@ -27,7 +33,7 @@ export function AppDialog({ title, message, actions, onDismiss, children }) {
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.closeDialog')}
         style={[styles.area, { paddingBottom: keyboardHeight + SIZES.margin }]}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, { width: dialogWidth }]}
       >
         <View role="dialog" aria-label={title} style={commonStyles.shrink}>
           <ScrollView
@@ -52,14 +58,8 @@ export function AppDialog({ title, message, actions, onDismiss, children }) {
 }
 
 const styles = StyleSheet.create({
-  area: { paddingHorizontal: 24, paddingTop: SIZES.margin, alignItems: 'center' },
-  dialog: {
-    width: '100%',
-    maxWidth: 420,
-    maxHeight: '100%',
-    borderRadius: SIZES.sheetRadius,
-    backgroundColor: COLORS.raised
-  },
+  area: { paddingTop: SIZES.margin, alignItems: 'center' },
+  dialog: { maxHeight: '100%', borderRadius: SIZES.sheetRadius, backgroundColor: COLORS.raised },
   content: { padding: 24, paddingBottom: 8, gap: 12 },
   scrollDivider: { height: 1, backgroundColor: COLORS.fieldBorder },
   actions: { justifyContent: 'flex-end', paddingHorizontal: SIZES.margin, paddingBottom: 12 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Snackbar } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -10,7 +11,11 @@ const TOAST_DURATION_MS = 6000
 export function ToastHost() {
   const dispatch = useDispatch()
   const toast = useSelector(selectToast)
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
   if (!toast) return null
+
+  // Clears the keyboard, the tab bar and the button rows at the bottom of screens and of the sheet.
+  const bottom = keyboardHeight + SIZES.tabBar
   return (
     <Snackbar
       key={toast.id}
@@ -19,7 +24,7 @@ export function ToastHost() {
       action={toast.action}
       maxFontSizeMultiplier={2}
       onDismiss={() => dispatch(dismissToast())}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.toast}
     >
       {toast.message}
@@ -28,7 +33,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  // Clears the tab bar and the button rows at the bottom of screens and of the sheet.
-  wrapper: { bottom: SIZES.tabBar, maxWidth: 560, alignSelf: 'center' },
+  wrapper: { maxWidth: 560, alignSelf: 'center' },
   toast: { borderRadius: 12 }
 })

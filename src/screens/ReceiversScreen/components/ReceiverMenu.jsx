@@ -1,16 +1,20 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Menu } from 'react-native-paper'
 
 import { COLORS } from '../../../styles/tokens'
-import { IconButton, ListRow } from '../../../ui'
+import { IconButton, ListRow, useBackHandler } from '../../../ui'
 import { DeleteReceiverDialog } from './DeleteReceiverDialog'
 
 export function ReceiverMenu({ receiver, onEdit, onToggleEnabled }) {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
+  const closeMenu = useCallback(() => setIsOpen(false), [])
+
+  // Paper's own handler does not consume the event, so the stack would also pop the screen.
+  useBackHandler(isOpen, closeMenu)
 
   const items = [
     { icon: 'pencil-outline', title: t('receivers.card.edit'), onPress: onEdit },
@@ -42,7 +46,7 @@ export function ReceiverMenu({ receiver, onEdit, onToggleEnabled }) {
         <Menu
           visible
           anchor={button}
-          onDismiss={() => setIsOpen(false)}
+          onDismiss={closeMenu}
           overlayAccessibilityLabel={t('receivers.card.closeOptions')}
           contentStyle={styles.menu}
         >
@@ -55,7 +59,7 @@ export function ReceiverMenu({ receiver, onEdit, onToggleEnabled }) {
               right={null}
               style={styles.item}
               onPress={() => {
-                setIsOpen(false)
+                closeMenu()
                 onPress()
               }}
             />

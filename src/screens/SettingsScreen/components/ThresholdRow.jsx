@@ -8,6 +8,21 @@ import { COLORS } from '../../../styles/tokens'
 import { NUMBER_FIELDS, validateNumbers } from '../../../tools/numberFields'
 import { AppButton, AppDialog, EVENT_STYLES, ListRow, NumberField } from '../../../ui'
 
+/**
+ * Keeps the text in its own state. Props pass through the dialog's portal one render late, and the
+ * native input would revert each keystroke to the stale `value` and move its cursor.
+ */
+function ThresholdField({ initialInput, onChangeText, ...fieldProps }) {
+  const [input, setInput] = useState(initialInput)
+
+  function handleChangeText(text) {
+    setInput(text)
+    onChangeText(text)
+  }
+
+  return <NumberField input={input} onChangeText={handleChangeText} {...fieldProps} />
+}
+
 function ThresholdDialog({ kind, names, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -38,11 +53,11 @@ function ThresholdDialog({ kind, names, onClose }) {
       }
     >
       {names.map((name) => (
-        <NumberField
+        <ThresholdField
           key={name}
           name={name}
           label={t(`settings.thresholdFields.${NUMBER_FIELDS[name].quantity}`)}
-          input={inputs[name]}
+          initialInput={settings[name]}
           error={isSubmitted && errors[name]}
           backgroundColor={COLORS.raised}
           onChangeText={(text) => setEdits({ ...edits, [name]: text })}
