@@ -8,8 +8,11 @@ export const MaxFontScaleContext = createContext(2)
 export const DENSE_MAX_FONT_SCALE = 1.3
 
 export function AppText({ variant = 'body', color, style, ...textProps }) {
+  // The native `Text` ignores `aria-live`, and the role `alert` does not imply a live region there.
+  const liveRegion = textProps.role === 'alert' ? 'assertive' : textProps['aria-live']
   return (
     <Text
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
       style={[TEXT_VARIANTS[variant], color && { color }, style]}
       {...textProps}

@@ -7,15 +7,12 @@ const TIMING = { duration: 150 }
 
 /** The picture of a Material 3 switch. Its parent is the control and has the `switch` role. */
 export function SwitchTrack({ isOn }) {
-  const thumbPosition = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(isOn ? 22 : 2, TIMING) },
-        { scale: withTiming(isOn ? 1 : 0.67, TIMING) }
-      ]
-    }),
-    [isOn]
-  )
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? 22 : 2, TIMING) },
+      { scale: withTiming(isOn ? 1 : 0.67, TIMING) }
+    ]
+  }))
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
       <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbPosition]} />

@@ -18,13 +18,10 @@ const TIMING = { duration: 180 }
 export function TabButton({ routeName, isSelected, onPress, style }) {
   const { t } = useTranslation()
   const label = t(`common.tabs.${routeName}`)
-  const indicatorStyle = useAnimatedStyle(
-    () => ({
-      opacity: withTiming(isSelected ? 1 : 0, TIMING),
-      transform: [{ scaleX: withTiming(isSelected ? 1 : 0.5, TIMING) }]
-    }),
-    [isSelected]
-  )
+  const indicatorStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isSelected ? 1 : 0, TIMING),
+    transform: [{ scaleX: withTiming(isSelected ? 1 : 0.5, TIMING) }]
+  }))
   return (
     <Touchable
       role="tab"
