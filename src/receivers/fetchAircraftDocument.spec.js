@@ -35,6 +35,12 @@ describe('fetchAircraftDocument', () => {
     expect((await fetchAircraftDocument(options)).reports).toHaveLength(3)
   })
 
+  it('ignores a byte order mark that fetch did not remove', async () => {
+    const response = { ok: true, headers: new Headers(), text: async () => '\uFEFF{"aircraft":[]}' }
+    const options = { fetch: async () => response, clock: createSimulatedClock(), address: ADDRESS }
+    expect((await fetchAircraftDocument(options)).kind).toBe('ok')
+  })
+
   it('disables HTTP caches', async () => {
     let cacheControl
     const options = serveFile('aircraft.json', ({ request }) => {

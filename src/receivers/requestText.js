@@ -5,6 +5,9 @@ export const REQUEST_TIMEOUT_MS = 5000
 // Both operating systems cache GET responses, and several feeders send no cache header.
 const REQUEST_HEADERS = { 'Cache-Control': 'no-cache, no-store' }
 
+// Unlike a browser, React Native on Android keeps the byte order mark, which JSON.parse rejects.
+const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/
+
 async function readResponse(fetch, url, signal) {
   try {
     const response = await fetch(url, { headers: REQUEST_HEADERS, signal })
@@ -12,7 +15,7 @@ async function readResponse(fetch, url, signal) {
     if (Number(response.headers.get('Content-Length')) > MAX_DOCUMENT_BYTES) {
       return { kind: 'tooLarge', limitBytes: MAX_DOCUMENT_BYTES }
     }
-    return { kind: 'ok', text: await response.text() }
+    return { kind: 'ok', text: (await response.text()).replace(BYTE_ORDER_MARK_PATTERN, '') }
   } catch {
     // React Native reports refused, reset, unresolved and denied connections with the same error.
     return { kind: 'connectionFailed' }
