@@ -104,3 +104,10 @@ body > div[style*='safe-area-inset-top'] {
   background: none;
   color: #4cc9e6;
 }
+
+/* On a phone, a screen below the top of the stack keeps its layout. The web stack hides it with
+   `display: none`, which makes FlashList measure rows of zero height and lose its scroll offset. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
