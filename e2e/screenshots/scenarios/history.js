@@ -56,6 +56,15 @@ const FLIGHTS = [
 const openTab = (page, name) => page.getByRole('tab', { name }).click()
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click()
 
+function waitForMap(page, name) {
+  return page
+    .getByRole('img', { name })
+    .locator('iframe')
+    .contentFrame()
+    .getByText('OpenStreetMap')
+    .waitFor()
+}
+
 export async function demo({ app, page, capture }) {
   await app.open({ state: buildState({ demo: true, home: null }) })
   await app.advanceClock(MINUTE_MS, 10 * SECOND_MS)
@@ -67,15 +76,16 @@ export async function demo({ app, page, capture }) {
   await page.getByRole('searchbox').fill('N5')
   await capture('demo-search')
   await page
-    .getByRole('button', { name: /N5.*M.*M, / })
+    .getByRole('button', { name: /N5.*M – .*M, .*Closest/ })
     .first()
     .click()
-  await page.locator('iframe').nth(1).contentFrame().getByText('OpenStreetMap').waitFor()
+  await waitForMap(page, /^Ground track/)
   await capture('demo-flight')
   await page
     .getByRole('button', { name: /^Play back/ })
     .last()
     .click()
+  await waitForMap(page, 'Map of recorded traffic')
   await capture('demo-playback')
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { renderAppWithHistory } from '../../../dev/testing/renderAppWithHistory'
@@ -53,10 +53,11 @@ it('marks a flight that is being heard as live', async () => {
   expect(screen.getByRole('button', { name: /^KLM1234, PH-KZD, F70, .* – Live/ })).toBeOnTheScreen()
 })
 
-it('does not search while the user is typing', async () => {
+it('searches after a pause in typing', async () => {
   await renderLogbook()
   fireEvent.changeText(screen.getByLabelText(/^Search by/), 'phbk')
   expect(listCallsigns()).toHaveLength(3)
+  await waitFor(() => expect(listCallsigns()).toEqual(['KLM601']), { timeout: 20 * SECOND_MS })
 })
 
 it('highlights the matched prefix of a registration', async () => {

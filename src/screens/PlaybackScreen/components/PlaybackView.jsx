@@ -17,7 +17,7 @@ import { PlaybackControls } from './PlaybackControls'
 import { PlaybackNotice } from './PlaybackNotice'
 
 const LEGEND_CLEARANCE = 44
-const AIRCRAFT_ZOOM = 9
+const AIRCRAFT_ZOOM = 8.3
 
 /** A view around the aircraft `hex` in the current frame, or null when it is not there. */
 function getAircraftView(playback, hex) {

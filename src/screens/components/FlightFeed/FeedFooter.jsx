@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator } from 'react-native-paper'
 
 import { commonStyles } from '../../../styles/commonStyles'
 import { AppButton, AppText } from '../../../ui'
+import { FeedSpinner } from './FeedSpinner'
 
 export function FeedFooter({ hasNextPage, hasError, onRetry }) {
   const { t } = useTranslation()
@@ -18,7 +18,7 @@ export function FeedFooter({ hasNextPage, hasError, onRetry }) {
           <AppButton mode="text" label={t('common.tryAgain')} onPress={onRetry} />
         </>
       ) : (
-        <ActivityIndicator aria-label={t('history.loading')} />
+        <FeedSpinner />
       )}
     </View>
   )

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { commonStyles } from '../../../styles/commonStyles'
@@ -11,6 +10,7 @@ import { AppButton } from '../../../ui'
 import { LogbookQueryError } from '../LogbookQueryError'
 import { FeedFooter } from './FeedFooter'
 import { applyFlightUpdates, insertDayHeaders } from './feedItems'
+import { FeedSpinner } from './FeedSpinner'
 import { usePagedQuery } from './usePagedQuery'
 import { useVisibleFlights } from './useVisibleFlights'
 
@@ -44,7 +44,7 @@ export function FlightFeed({
   const [isScrolled, setIsScrolled] = useState(false)
   const isFrozen = isScrolled || isPinned
   const { items, ...query } = usePagedQuery(loadPage, isFrozen)
-  const { flightsById, onViewableItemsChanged } = useVisibleFlights(isFrozen)
+  const { flightsById, reloadWhenIdle } = useVisibleFlights(listRef, isFrozen)
   const rows = useMemo(
     () => insertDayHeaders(buildItems(items ?? [], flightsById)),
     [buildItems, items, flightsById]
@@ -60,6 +60,11 @@ export function FlightFeed({
   }, [])
   useEffect(scrollToTop, [scrollToTop, loadPage])
 
+  function handleScroll({ nativeEvent }) {
+    setIsScrolled(nativeEvent.contentOffset.y > TOP_MAX_OFFSET)
+    if (isFrozen) reloadWhenIdle()
+  }
+
   function showNewItems() {
     scrollToTop()
     onUnpin?.()
@@ -68,7 +73,7 @@ export function FlightFeed({
   if (rows.length === 0) {
     if (query.error) return <LogbookQueryError onRetry={query.reload} />
     if (!query.isLoading) return emptyState
-    return <ActivityIndicator aria-label={t('history.loading')} style={commonStyles.fill} />
+    return <FeedSpinner style={commonStyles.fill} />
   }
   return (
     <View style={commonStyles.fill}>
@@ -81,8 +86,8 @@ export function FlightFeed({
         renderItem={renderItem}
         stickyHeaderIndices={hasStickyHeaders ? headerIndices : undefined}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > TOP_MAX_OFFSET)}
-        onViewableItemsChanged={onViewableItemsChanged}
+        onScroll={handleScroll}
+
         onEndReached={isFrozen && !query.hasNextPageError ? query.loadNextPage : undefined}
         onEndReachedThreshold={1}
         keyboardDismissMode="on-drag"
