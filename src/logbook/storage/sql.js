@@ -14,7 +14,8 @@ export function buildRowStatements(rows, buildSql) {
     const statementRows = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT)
     const tuple = `(${statementRows[0].map(() => '?').join(', ')})`
     const values = `VALUES ${statementRows.map(() => tuple).join(', ')}`
-    statements.push([buildSql(values), statementRows.flat()])
+    // On Hermes, `concat` is several times faster than `flat`.
+    statements.push([buildSql(values), [].concat(...statementRows)])
   }
   return statements
 }

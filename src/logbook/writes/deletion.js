@@ -4,7 +4,7 @@ import { buildListStatements, LIST_PARAMETER } from '../storage/sql.js'
 import { buildCountRemovals, buildSearchRemovals } from './identityStatements.js'
 import { buildSummaryRemovals } from './summaryStatements.js'
 
-const RETENTION_BATCH_SIZE = 250
+const RETENTION_BATCH_SIZE = 100
 
 // Foreign keys delete the tracks and sightings.
 function buildFlightDeletions(flightIds) {
