@@ -42,10 +42,17 @@ const selectHeardAircraft = createSnapshotSelector(
     receiver ? aircraftList.filter(({ heardBy }) => heardBy.includes(receiver.id)) : aircraftList
 )
 
+/** The aircraft that an offline filter receiver heard last. The tracker expires them after 180 s. */
+function selectLastKnownAircraft(state) {
+  const receiver = selectFilterReceiver(state)
+  return receiver && state.traffic.lastKnownAircraftByReceiverId[receiver.id]
+}
+
 /** The aircraft of the receiver filter. While its receivers are unreachable, all of them are stale. */
 export const selectFilteredAircraft = createSnapshotSelector(
-  [selectHeardAircraft, selectIsUnreachable],
-  (aircraftList, isUnreachable) => (isUnreachable ? aircraftList.map(markAsStale) : aircraftList)
+  [selectHeardAircraft, selectLastKnownAircraft, selectIsUnreachable],
+  (aircraftList, lastKnownAircraft, isUnreachable) =>
+    isUnreachable ? (lastKnownAircraft ?? aircraftList).map(markAsStale) : aircraftList
 )
 
 export function markAsStale(aircraft) {
@@ -59,8 +66,12 @@ export const selectPositionedCount = createSnapshotSelector(
   (aircraftList) => aircraftList.filter(({ lat }) => lat !== null).length
 )
 
+/** The selected aircraft: live if any receiver hears it, otherwise the filter's last known one. */
 export const selectSelectedAircraft = createSnapshotSelector(
-  [selectAllAircraft, selectSelectedHex],
-  (aircraftList, selectedHex) =>
-    (selectedHex && aircraftList.find(({ hex }) => hex === selectedHex)) ?? null
+  [selectAllAircraft, selectFilteredAircraft, selectSelectedHex],
+  (allAircraft, filteredAircraft, selectedHex) => {
+    if (selectedHex === null) return null
+    const isSelected = ({ hex }) => hex === selectedHex
+    return allAircraft.find(isSelected) ?? filteredAircraft.find(isSelected) ?? null
+  }
 )

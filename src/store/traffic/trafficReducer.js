@@ -10,9 +10,21 @@ export const setFullScreen = createAction('traffic/setFullScreen')
 const INITIAL_STATE = {
   aircraft: [],
   receiverStatuses: {},
+  lastKnownAircraftByReceiverId: {},
   receiverFilterId: null,
   selectedHex: null,
   isFullScreen: false
+}
+
+/** For each offline receiver, the aircraft that it heard when it went offline. */
+function getLastKnownAircraft({ aircraft, lastKnownAircraftByReceiverId }, statuses) {
+  const offlineIds = Object.keys(statuses).filter((id) => statuses[id].status === 'offline')
+  return Object.fromEntries(
+    offlineIds.map((id) => [
+      id,
+      lastKnownAircraftByReceiverId[id] ?? aircraft.filter(({ heardBy }) => heardBy.includes(id))
+    ])
+  )
 }
 
 /** A plain reducer, because immer would walk and freeze every aircraft of every snapshot. */
@@ -21,7 +33,11 @@ export function trafficReducer(state = INITIAL_STATE, { type, payload }) {
     case publishAircraft.type:
       return { ...state, aircraft: payload }
     case publishReceiverStatuses.type:
-      return { ...state, receiverStatuses: payload }
+      return {
+        ...state,
+        receiverStatuses: payload,
+        lastKnownAircraftByReceiverId: getLastKnownAircraft(state, payload)
+      }
     case setReceiverFilter.type:
       return { ...state, receiverFilterId: payload }
     case setSelectedHex.type:
