@@ -1,12 +1,10 @@
 import { createTrafficProcessor } from '../../src/pipeline'
-import {
-  isRepeatedDocument,
-  parseAircraftDocument
-} from '../../src/receivers/parseAircraftDocument'
+import { isRepeatedDocument, parseAircraftDocument } from '../../src/receivers'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/tools/time'
+import { FLIGHT_TIMEOUT_MS } from '../../src/tracking'
 
 const RECEIVER_ID = 'replay'
-const FINAL_SILENCE_MS = 11 * MINUTE_MS
+const FINAL_SILENCE_MS = FLIGHT_TIMEOUT_MS + MINUTE_MS
 
 /** The difference in `now` if that is from 0 to 1 hour, otherwise 1 s. */
 export function getStepMs(previousNow, now) {

@@ -3,7 +3,7 @@ import { parseAircraftRow } from '../receivers/parseAircraftRow'
 import { openReference, selectRouteLeg } from '../reference'
 import { getDistanceNm } from '../tools/geo'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../tools/time'
-import { FLIGHT_TIMEOUT_MS } from '../tracking/flights'
+import { FLIGHT_TIMEOUT_MS } from '../tracking'
 import { DEMO_HOME } from './createDemo'
 import { createTrafficSimulator } from './createTrafficSimulator'
 import { AIRLINES, MAJOR_AIRPORT_CODES } from './fleet/airlines'
@@ -74,17 +74,19 @@ describe.each([
   })
 
   it('never moves an airframe faster than its ground speed', () => {
-    const jumps = listConsecutiveSamples(samples).filter(([from, to]) => {
+    const samplePairs = listConsecutiveSamples(samples)
+    const jumps = samplePairs.filter(([from, to]) => {
       const maxDistanceNm = (Math.max(from.row.gs, to.row.gs) * (to.at - from.at)) / HOUR_MS
       return getDistanceNm(from.row, to.row) > 1.05 * maxDistanceNm
     })
+    expect(samplePairs).not.toHaveLength(0)
     expect(jumps.map(([from]) => from.row)).toEqual([])
   })
 
-  it('keeps speeds and vertical rates believable', () => {
-    const isBelievable = ({ gs, baro_rate, alt_baro }) =>
+  it('keeps speeds and vertical rates plausible', () => {
+    const isPlausible = ({ gs, baro_rate, alt_baro }) =>
       gs <= 550 && (gs >= 50 || alt_baro === 'ground') && Math.abs(baro_rate) <= 3000
-    expect(samples.map(({ row }) => row).filter((row) => !isBelievable(row))).toEqual([])
+    expect(samples.map(({ row }) => row).filter((row) => !isPlausible(row))).toEqual([])
   })
 
   it('gives every airliner a route that is plausible all the way', () => {

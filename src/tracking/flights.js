@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../tools/time'
 import { createPlausibilityState } from './plausibility'
 
-const FLIGHT_TIMEOUT_MS = 10 * MINUTE_MS
+export const FLIGHT_TIMEOUT_MS = 10 * MINUTE_MS
 
 /**
  * A flight's times stay continuous when the device clock steps: they are device time plus

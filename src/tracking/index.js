@@ -1,6 +1,7 @@
 export { ALERT_RULE_KINDS, matchesAlertRule } from './alertRules'
 export { getTrails, REMOVAL_TIMEOUT_MS, STALE_TIMEOUT_MS, TRAIL_DURATION_MS } from './contacts'
 export { COVERAGE_SECTOR_COUNT } from './coverage'
+export { FLIGHT_TIMEOUT_MS } from './flights'
 export { normalizeIdentifier } from './identity'
 export { listLiveAircraft } from './liveAircraft'
 export { omitFlight, takeBatches } from './pendingWrites'
