@@ -44,6 +44,11 @@ describe('the whole history', () => {
     expect(times.filter((at, index) => at >= times[index - 1])).toEqual([])
   })
 
+  it('claims no logged time before the oldest flight written so far', () => {
+    const [{ pollingPeriods, metadata }] = logbook.batches
+    expect(pollingPeriods[0].startAt - metadata.demoHistory.writtenFromAt).toBe(0)
+  })
+
   it('has only closed demo flights that ended before the live traffic', () => {
     const isPast = ({ state, demo, lastSeenAt }) =>
       state === 'closed' && demo && lastSeenAt < NOW_MS
