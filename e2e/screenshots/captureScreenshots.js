@@ -60,7 +60,9 @@ function loadScenarios(prefixes) {
 }
 
 async function runScenario({ browser, baseURL, scenario, size, fontScale, outputDirectory }) {
-  const page = await browser.newPage({ ...BROWSER_CONTEXT_OPTIONS, baseURL, deviceScaleFactor: 2 })
+  // A click on a tab that is still sliding in would scroll the pager and shift the image.
+  const pageOptions = { baseURL, deviceScaleFactor: 2, reducedMotion: 'reduce' }
+  const page = await browser.newPage({ ...BROWSER_CONTEXT_OPTIONS, ...pageOptions })
   const app = createAppDriver(page, { ...DEVICE_STATES[size], fontScale })
   page.on('console', (message) => {
     if (message.type() === 'error' && !message.text().includes(STOPPED_RECEIVER_STATUS)) {
