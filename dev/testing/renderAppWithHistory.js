@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { createTestPlatform } from './createTestPlatform'
 import { writeHistory } from './historyFixtures'
 import { renderApp } from './renderApp'
-import { pressByRole } from './renderAppWithTraffic'
+import { pressByRole } from './screenActions'
 import { buildState } from './storedState'
 
 /** Returns `failQueries(pattern)`, which rejects the reads whose SQL matches, until null is passed. */

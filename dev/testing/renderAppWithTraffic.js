@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-
 import { SECOND_MS } from '../../src/tools/time'
 import { THREE_AIRCRAFT } from '../mockReceiver/threeAircraft'
 import { createTestPlatform } from './createTestPlatform'
@@ -20,10 +18,4 @@ export async function renderAppWithTraffic({
   const app = await renderApp({ testPlatform, state: buildState({ receivers, ...settings }) })
   await app.advanceClock(2 * SECOND_MS)
   return { ...app, receivers }
-}
-
-/** Presses the element with `role` and `name`, and lets the app react. */
-export async function pressByRole(app, role, name) {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await app.advanceClock(1)
 }

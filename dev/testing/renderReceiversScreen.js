@@ -1,14 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native'
-
 import { SECOND_MS } from '../../src/tools/time'
 import { THREE_AIRCRAFT } from '../mockReceiver/threeAircraft'
 import { createTestPlatform } from './createTestPlatform'
 import { renderApp } from './renderApp'
+import { pressButtons } from './screenActions'
 import { buildState } from './storedState'
-
-export async function pressButton(name) {
-  await fireEventAsync.press(screen.getByRole('button', { name }))
-}
 
 /**
  * Opens the Receivers screen with one mock receiver, `roof`, that serves three aircraft. `roof`
@@ -24,13 +19,12 @@ export async function renderReceiversScreen({
   const roof = testPlatform.startReceiver({ aircraft: THREE_AIRCRAFT, ...options })
   const state = buildState({ receivers: isStored ? [roof] : [], ...settings })
   const app = await renderApp({ testPlatform, state })
-  await openReceiversScreen()
+  await openReceiversScreen(app)
   await app.advanceClock(SECOND_MS)
   return { app, roof }
 }
 
 /** Navigates from any tab. */
-export async function openReceiversScreen() {
-  await pressButton('Settings')
-  await pressButton(/^Receivers/)
+export function openReceiversScreen(app) {
+  return pressButtons(app, 'Settings', /^Receivers/)
 }

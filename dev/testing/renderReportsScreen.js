@@ -1,7 +1,7 @@
 import { createTestPlatform } from './createTestPlatform'
 import { writeFlights } from './logbookFixtures'
 import { renderApp } from './renderApp'
-import { pressByRole } from './renderAppWithTraffic'
+import { pressByRole } from './screenActions'
 import { buildState } from './storedState'
 
 /**

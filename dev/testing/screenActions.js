@@ -1,9 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { waitForPersistence } from './renderApp'
-import { pressByRole } from './renderAppWithTraffic'
 
 const FILE_OPERATION_TIMEOUT_MS = 20000
+
+/** Presses the element with `role` and `name`, and lets the app react. */
+export async function pressByRole(app, role, name) {
+  fireEvent.press(screen.getByRole(role, { name }))
+  await app.advanceClock(1)
+}
 
 /** Presses the button with each of `names` in turn. */
 export async function pressButtons(app, ...names) {

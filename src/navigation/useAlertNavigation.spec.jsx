@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native'
 
 import { THREE_AIRCRAFT } from '../../dev/mockReceiver/threeAircraft'
 import { buildStoredRule, MILITARY_ROW } from '../../dev/testing/alertFixtures'
-import { pressByRole, renderAppWithTraffic } from '../../dev/testing/renderAppWithTraffic'
-import { enterText, pressButtons } from '../../dev/testing/screenActions'
+import { renderAppWithTraffic } from '../../dev/testing/renderAppWithTraffic'
+import { enterText, pressButtons, pressByRole } from '../../dev/testing/screenActions'
 import { MINUTE_MS, SECOND_MS } from '../tools/time'
 
 const querySheet = () => screen.queryByLabelText('Aircraft details')

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native'
 
 import { buildStoredRule } from '../../../dev/testing/alertFixtures'
-import { pressByRole, renderAppWithTraffic } from '../../../dev/testing/renderAppWithTraffic'
-import { enterText, pressButtons, readStoredSlice } from '../../../dev/testing/screenActions'
+import { renderAppWithTraffic } from '../../../dev/testing/renderAppWithTraffic'
+import {
+  enterText,
+  pressButtons,
+  pressByRole,
+  readStoredSlice
+} from '../../../dev/testing/screenActions'
 
 const LOW_PASS_RULE = buildStoredRule('lowPass', { altFt: 2000, distanceNm: 2 })
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native'
 
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { buildStoredRule, MILITARY_ROW } from '../../../dev/testing/alertFixtures'
-import { pressByRole, renderAppWithTraffic } from '../../../dev/testing/renderAppWithTraffic'
-import { pressButtons, readStoredSlice } from '../../../dev/testing/screenActions'
+import { renderAppWithTraffic } from '../../../dev/testing/renderAppWithTraffic'
+import { pressButtons, pressByRole, readStoredSlice } from '../../../dev/testing/screenActions'
 import { MINUTE_MS } from '../../tools/time'
 
 async function openAlerts(options) {

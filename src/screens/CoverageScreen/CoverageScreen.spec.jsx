@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { NOW_MS } from '../../../dev/testing/logbookFixtures'
-import { pressByRole } from '../../../dev/testing/renderAppWithTraffic'
 import { renderReportsScreen } from '../../../dev/testing/renderReportsScreen'
 import { buildCoverageSamples, buildOutline } from '../../../dev/testing/reportFixtures'
+import { pressByRole } from '../../../dev/testing/screenActions'
 import { DAY_MS, HOUR_MS } from '../../tools/time'
 
 const SAMPLE = { receiverId: 'receiver-1', at: NOW_MS - HOUR_MS, sectorIndex: 40, distanceNm: 142 }

@@ -2,7 +2,8 @@ import { setMaxListeners } from 'node:events'
 
 import { screen } from '@testing-library/react-native'
 
-import { pressButton, renderReceiversScreen } from '../../../dev/testing/renderReceiversScreen'
+import { renderReceiversScreen } from '../../../dev/testing/renderReceiversScreen'
+import { pressButtons } from '../../../dev/testing/screenActions'
 import { SECOND_MS } from '../../tools/time'
 
 const SCAN_DURATION_MS = 5 * SECOND_MS
@@ -19,7 +20,7 @@ async function renderDiscovery({
 } = {}) {
   const options = { roof: { host: '127.0.0.42', port: 8080, ...roof }, isStored, device }
   const rendered = await renderReceiversScreen(options)
-  await pressButton(isStored ? 'Find' : 'Find receiver')
+  await pressButtons(rendered.app, isStored ? 'Find' : 'Find receiver')
   await rendered.app.advanceClock(durationMs)
   return rendered
 }
@@ -33,15 +34,15 @@ describe('results', () => {
   })
 
   it('opens a feed in the editor', async () => {
-    await renderDiscovery()
-    await pressButton(FEED_NAME)
+    const { app } = await renderDiscovery()
+    await pressButtons(app, FEED_NAME)
     expect(screen.getByLabelText('Host or IP address')).toHaveDisplayValue('127.0.0.42')
   })
 
   it('leaves no Discovery screen below Receivers after Save', async () => {
-    await renderDiscovery()
-    await pressButton(FEED_NAME)
-    await pressButton('Save')
+    const { app } = await renderDiscovery()
+    await pressButtons(app, FEED_NAME)
+    await pressButtons(app, 'Save')
     expect(screen.queryByText('Scan complete', { includeHiddenElements: true })).toBeNull()
   })
 
@@ -52,7 +53,7 @@ describe('results', () => {
 
   it('sends no more requests after Stop', async () => {
     const { app } = await renderDiscovery({ durationMs: 500 })
-    await pressButton('Stop')
+    await pressButtons(app, 'Stop')
     const requestCount = app.listRequestedUrls().length
     await app.advanceClock(SCAN_DURATION_MS)
     expect(app.listRequestedUrls().length - requestCount).toBe(0)

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { renderFlightDetail } from '../../../dev/testing/renderAppWithHistory'
-import { pressByRole } from '../../../dev/testing/renderAppWithTraffic'
+import { pressByRole } from '../../../dev/testing/screenActions'
 import { APP_MESSAGE, decodeMessage } from '../../mapPage/messages'
 
 const FLIGHT = { callsign: 'ASA118', hex: 'a6a5d3', hasTrack: true }

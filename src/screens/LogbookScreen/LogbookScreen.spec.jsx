@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { renderAppWithHistory } from '../../../dev/testing/renderAppWithHistory'
-import { pressByRole } from '../../../dev/testing/renderAppWithTraffic'
+import { pressByRole } from '../../../dev/testing/screenActions'
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../tools/time'
 
 const DAY_MIN = DAY_MS / MINUTE_MS

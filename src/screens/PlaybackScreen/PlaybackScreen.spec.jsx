@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { listMapAircraft, tapMap } from '../../../dev/testing/mapMessages'
 import { renderAppWithHistory } from '../../../dev/testing/renderAppWithHistory'
-import { pressByRole } from '../../../dev/testing/renderAppWithTraffic'
+import { pressByRole } from '../../../dev/testing/screenActions'
 import { SECOND_MS } from '../../tools/time'
 
 const FLIGHT = { callsign: 'ASA118', hex: 'a6a5d3', ageMin: 20, hasTrack: true }

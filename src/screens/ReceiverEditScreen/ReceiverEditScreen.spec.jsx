@@ -1,15 +1,14 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 
-import { pressButton, renderReceiversScreen } from '../../../dev/testing/renderReceiversScreen'
+import { renderReceiversScreen } from '../../../dev/testing/renderReceiversScreen'
+import { enterText, pressButtons } from '../../../dev/testing/screenActions'
 import { SECOND_MS } from '../../tools/time'
 
 const HOST = 'Host or IP address'
 
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
-
 async function renderNewReceiver(options) {
   const rendered = await renderReceiversScreen({ isStored: false, ...options })
-  await pressButton('Enter address')
+  await pressButtons(rendered.app, 'Enter address')
   return rendered
 }
 
@@ -20,30 +19,30 @@ async function renderStoredReceiver() {
 }
 
 async function testAddress(app, address, durationMs = SECOND_MS) {
-  fillField(HOST, address)
-  await pressButton('Test')
+  await enterText(app, HOST, address)
+  await pressButtons(app, 'Test')
   await app.advanceClock(durationMs)
 }
 
 describe('fields', () => {
   it('fills host, port and path from a pasted address', async () => {
-    await renderNewReceiver()
-    fillField(HOST, ' HTTP://Pi.local/tar1090/ ')
+    const { app } = await renderNewReceiver()
+    await enterText(app, HOST, ' HTTP://Pi.local/tar1090/ ')
     const values = [HOST, 'Port', 'Path'].map((label) => screen.getByLabelText(label).props.value)
     expect(values).toEqual(['pi.local', '80', '/tar1090/data/aircraft.json'])
   })
 
   it('shows no error while an address is being typed', async () => {
-    await renderNewReceiver()
-    fillField(HOST, '19')
+    const { app } = await renderNewReceiver()
+    await enterText(app, HOST, '19')
     expect(screen.queryByText(/^Enter an address like/)).toBeNull()
   })
 
   it('shows every error on Save', async () => {
-    await renderNewReceiver()
-    fillField('Name', '')
-    fillField('Port', '70000')
-    await pressButton('Save')
+    const { app } = await renderNewReceiver()
+    await enterText(app, 'Name', '')
+    await enterText(app, 'Port', '70000')
+    await pressButtons(app, 'Save')
     expect(screen.getAllByRole('alert').map(({ props }) => props.children)).toEqual([
       'Give it a name.',
       "Enter the receiver's address.",
@@ -52,17 +51,17 @@ describe('fields', () => {
   })
 
   it('rejects the host and port of another receiver', async () => {
-    await renderReceiversScreen()
-    await pressButton('Add receiver')
-    fillField(HOST, '127.0.0.1')
-    await pressButton('Save')
+    const { app } = await renderReceiversScreen()
+    await pressButtons(app, 'Add receiver')
+    await enterText(app, HOST, '127.0.0.1')
+    await pressButtons(app, 'Save')
     expect(screen.getByText('Rooftop already uses this host and port.')).toBeOnTheScreen()
   })
 
   it('polls at the saved interval', async () => {
     const { app, roof } = await renderStoredReceiver()
-    await pressButton('Longer interval')
-    await pressButton('Save')
+    await pressButtons(app, 'Longer interval')
+    await pressButtons(app, 'Save')
     await app.advanceClock(SECOND_MS)
     const requestCount = roof.getRequestCount()
     await app.advanceClock(6 * SECOND_MS)
@@ -80,7 +79,7 @@ describe('Test', () => {
   it('removes the result when the address changes', async () => {
     const { app } = await renderNewReceiver()
     await testAddress(app, '127.0.0.1')
-    fillField('Port', '8081')
+    await enterText(app, 'Port', '8081')
     expect(screen.queryByText('3 aircraft')).toBeNull()
   })
 
@@ -93,7 +92,7 @@ describe('Test', () => {
   it('applies the known endpoint that answers instead', async () => {
     const { app } = await renderNewReceiver()
     await testAddress(app, '127.0.0.1:9999', 8 * SECOND_MS)
-    await pressButton('Use this address')
+    await pressButtons(app, 'Use this address')
     await app.advanceClock(SECOND_MS)
     expect(screen.getByLabelText('Port')).toHaveDisplayValue('8080')
     expect(screen.getByText('3 aircraft')).toBeOnTheScreen()
@@ -102,37 +101,37 @@ describe('Test', () => {
   it('links to system settings when iOS denies the local network', async () => {
     const { app } = await renderNewReceiver({ device: { isLocalNetworkAllowed: false } })
     await testAddress(app, '127.0.0.1')
-    await pressButton('Open settings')
+    await pressButtons(app, 'Open settings')
     expect(app.getDevice().settingsOpenCount).toBe(1)
   })
 })
 
 describe('leaving', () => {
   it('returns to the list with the saved name', async () => {
-    await renderStoredReceiver()
-    fillField('Name', 'Attic')
-    await pressButton('Save')
+    const { app } = await renderStoredReceiver()
+    await enterText(app, 'Name', 'Attic')
+    await pressButtons(app, 'Save')
     expect(screen.getByRole('button', { name: 'Options for Attic' })).toBeOnTheScreen()
   })
 
   it('asks before discarding edits', async () => {
-    await renderStoredReceiver()
-    fillField('Name', 'Attic')
-    await pressButton('Back')
+    const { app } = await renderStoredReceiver()
+    await enterText(app, 'Name', 'Attic')
+    await pressButtons(app, 'Back')
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
   })
 
   it('does not ask without edits', async () => {
-    await renderStoredReceiver()
-    await pressButton('Back')
+    const { app } = await renderStoredReceiver()
+    await pressButtons(app, 'Back')
     expect(screen.queryByText('Edit receiver')).toBeNull()
   })
 
   it('returns to the list after deleting an edited receiver', async () => {
-    await renderStoredReceiver()
-    fillField('Name', 'Attic')
-    await pressButton('Delete receiver')
-    await pressButton('Delete')
+    const { app } = await renderStoredReceiver()
+    await enterText(app, 'Name', 'Attic')
+    await pressButtons(app, 'Delete receiver')
+    await pressButtons(app, 'Delete')
     expect(screen.getByText('No receivers yet')).toBeOnTheScreen()
   })
 })

@@ -1,18 +1,18 @@
-import { fireEventAsync, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import {
   openReceiversScreen,
-  pressButton,
   renderReceiversScreen
 } from '../../../dev/testing/renderReceiversScreen'
+import { pressButtons, pressByRole, readStoredSlice } from '../../../dev/testing/screenActions'
 import { SECOND_MS } from '../../tools/time'
 
 const DENVER = { lat: 39.85, lon: -104.68 }
 const HOME_OFFER_TITLE = "Use this receiver's location as Home?"
 
-async function selectMenuItem(name) {
-  await pressButton('Options for Rooftop')
-  await fireEventAsync.press(screen.getByRole('menuitem', { name }))
+async function selectMenuItem(app, name) {
+  await pressButtons(app, 'Options for Rooftop')
+  await pressByRole(app, 'menuitem', name)
 }
 
 async function renderOfflineReceiver(device) {
@@ -50,7 +50,7 @@ describe('status', () => {
     roof.setBehavior({ isStopped: true })
     await app.advanceClock(20 * SECOND_MS)
     await app.restart()
-    await openReceiversScreen()
+    await openReceiversScreen(app)
     expect(screen.getByText('20 s ago')).toBeOnTheScreen()
   })
 
@@ -64,14 +64,14 @@ describe('actions', () => {
   it('reconnects on Retry without waiting for the backoff', async () => {
     const { app, roof } = await renderOfflineReceiver()
     roof.setBehavior({ isStopped: false })
-    await pressButton('Retry')
+    await pressButtons(app, 'Retry')
     await app.advanceClock(SECOND_MS)
     expect(screen.getByText('Connected')).toBeOnTheScreen()
   })
 
   it('stops polling a disabled receiver', async () => {
     const { app, roof } = await renderReceiversScreen()
-    await selectMenuItem('Disable')
+    await selectMenuItem(app, 'Disable')
     const requestCount = roof.getRequestCount()
     await app.advanceClock(5 * SECOND_MS)
     expect(roof.getRequestCount() - requestCount).toBe(0)
@@ -79,8 +79,8 @@ describe('actions', () => {
 
   it('resumes polling on Enable', async () => {
     const { app } = await renderReceiversScreen()
-    await selectMenuItem('Disable')
-    await pressButton('Enable')
+    await selectMenuItem(app, 'Disable')
+    await pressButtons(app, 'Enable')
     await app.advanceClock(SECOND_MS)
     expect(screen.getByText('Connected')).toBeOnTheScreen()
   })
@@ -89,9 +89,9 @@ describe('actions', () => {
     ['Delete', 'No receivers yet'],
     ['Cancel', '127.0.0.1:8080']
   ])('after %s in the deletion dialog shows "%s"', async (buttonName, expectedText) => {
-    await renderReceiversScreen()
-    await selectMenuItem('Delete')
-    await pressButton(buttonName)
+    const { app } = await renderReceiversScreen()
+    await selectMenuItem(app, 'Delete')
+    await pressButtons(app, buttonName)
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
 })
@@ -99,7 +99,7 @@ describe('actions', () => {
 describe('causes on the device', () => {
   it('links to system settings on iOS when no receiver accepts a connection', async () => {
     const { app } = await renderOfflineReceiver({ os: 'ios' })
-    await pressButton('Open settings')
+    await pressButtons(app, 'Open settings')
     expect(app.getDevice().settingsOpenCount).toBe(1)
   })
 
@@ -121,10 +121,8 @@ describe('Home from receiver.json', () => {
       settings: { home: null }
     })
     await app.advanceClock(SECOND_MS)
-    await pressButton('Set as Home')
-    await app.restart()
-    const storedSlices = JSON.parse(await app.platform.settingsStorage.getItem('persist:root'))
-    expect(JSON.parse(storedSlices.settings).home).toEqual({ ...DENVER, elevationFt: 5431 })
+    await pressButtons(app, 'Set as Home')
+    expect((await readStoredSlice(app, 'settings')).home).toEqual({ ...DENVER, elevationFt: 5431 })
   })
 
   it.each([

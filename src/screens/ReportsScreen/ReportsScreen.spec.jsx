@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { NOW_MS } from '../../../dev/testing/logbookFixtures'
-import { pressByRole } from '../../../dev/testing/renderAppWithTraffic'
 import { renderReportsScreen } from '../../../dev/testing/renderReportsScreen'
 import { buildPollingPeriod } from '../../../dev/testing/reportFixtures'
+import { pressByRole } from '../../../dev/testing/screenActions'
 import { DAY_MS, HOUR_MS } from '../../tools/time'
 
 const getLocalTimeMs = (hour) => new Date(2027, 0, 9, hour).getTime()

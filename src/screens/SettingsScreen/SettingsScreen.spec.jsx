@@ -2,11 +2,11 @@ import { readFileSync } from 'node:fs'
 
 import { screen } from '@testing-library/react-native'
 
-import { pressByRole } from '../../../dev/testing/renderAppWithTraffic'
 import { renderSettingsScreen } from '../../../dev/testing/renderSettingsScreen'
 import {
   enterText,
   pressButtons,
+  pressByRole,
   readStoredSlice,
   waitForProgressEnd
 } from '../../../dev/testing/screenActions'

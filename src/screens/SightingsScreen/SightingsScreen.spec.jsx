@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { renderAppWithHistory, scrollFeedTo } from '../../../dev/testing/renderAppWithHistory'
-import { pressByRole } from '../../../dev/testing/renderAppWithTraffic'
+import { pressByRole } from '../../../dev/testing/screenActions'
 import { SECOND_MS } from '../../tools/time'
 
 const LOW_PASS = { callsign: 'DAL543', sightings: { lowPass: { value: 1400, detail: 1.9 } } }

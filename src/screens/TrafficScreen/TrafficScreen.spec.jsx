@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
-import { pressByRole, renderAppWithTraffic } from '../../../dev/testing/renderAppWithTraffic'
+import { renderAppWithTraffic } from '../../../dev/testing/renderAppWithTraffic'
+import { pressByRole } from '../../../dev/testing/screenActions'
 import { SECOND_MS } from '../../tools/time'
 
 const [KLM] = THREE_AIRCRAFT

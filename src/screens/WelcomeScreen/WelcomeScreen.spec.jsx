@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { renderApp } from '../../../dev/testing/renderApp'
-import { pressByRole } from '../../../dev/testing/renderAppWithTraffic'
-import { pressButtons, readStoredSlice } from '../../../dev/testing/screenActions'
+import { pressButtons, pressByRole, readStoredSlice } from '../../../dev/testing/screenActions'
 
 async function acceptAndPress(buttonName) {
   const app = await renderApp()

@@ -1,15 +1,16 @@
 import { act, screen } from '@testing-library/react-native'
 import { BackHandler, Platform } from 'react-native'
 
-import { pressButton, renderReceiversScreen } from '../../../../dev/testing/renderReceiversScreen'
+import { renderReceiversScreen } from '../../../../dev/testing/renderReceiversScreen'
+import { pressButtons } from '../../../../dev/testing/screenActions'
 
 afterEach(() => jest.restoreAllMocks())
 
 it("Android's back button closes the menu and keeps the screen", async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener')
-  await renderReceiversScreen()
+  const { app } = await renderReceiversScreen()
   jest.replaceProperty(Platform, 'OS', 'android')
-  await pressButton('Options for Rooftop')
+  await pressButtons(app, 'Options for Rooftop')
 
   // Android calls the latest handler first, until one returns true.
   const handlers = addListener.mock.calls.map(([, handler]) => handler).reverse()

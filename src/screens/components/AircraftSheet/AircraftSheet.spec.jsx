@@ -3,7 +3,8 @@ import { BackHandler, Platform } from 'react-native'
 
 import { THREE_AIRCRAFT } from '../../../../dev/mockReceiver/threeAircraft'
 import { tapMap } from '../../../../dev/testing/mapMessages'
-import { pressByRole, renderAppWithTraffic } from '../../../../dev/testing/renderAppWithTraffic'
+import { renderAppWithTraffic } from '../../../../dev/testing/renderAppWithTraffic'
+import { pressByRole } from '../../../../dev/testing/screenActions'
 import { MINUTE_MS, SECOND_MS } from '../../../tools/time'
 
 const [KLM] = THREE_AIRCRAFT
