@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: SIZES.margin },
   columns: { flex: 1, flexDirection: 'row', gap: 8, paddingHorizontal: SIZES.margin },
   sideColumn: { flexGrow: 0, width: SIZES.trafficPanel },
-  squarePlot: { width: '100%', maxWidth: 520, aspectRatio: 1, alignSelf: 'center' },
+  squarePlot: { width: '100%', maxWidth: 520, maxHeight: 520, aspectRatio: 1, alignSelf: 'center' },
   hint: { flexDirection: 'row', gap: 8, paddingVertical: 4 }
 })

@@ -45,15 +45,17 @@ export function ReceiverCoverageCard({ series, isShown, onToggle }) {
           color={isShown ? COLORS.primary : COLORS.textMuted}
         />
       </Touchable>
-      <View style={styles.stats}>
-        {Object.entries(stats).map(([key, value]) => (
-          <Stat
-            key={key}
-            label={t(`reports.coverage.${key}`)}
-            style={[styles.stat, { minWidth: hasLargeText ? '50%' : COLUMN_WIDTHS[key] }]}
-            {...value}
-          />
-        ))}
+      <View style={styles.statsInset}>
+        <View style={styles.stats}>
+          {Object.entries(stats).map(([key, value]) => (
+            <Stat
+              key={key}
+              label={t(`reports.coverage.${key}`)}
+              style={[styles.stat, { minWidth: hasLargeText ? '50%' : COLUMN_WIDTHS[key] }]}
+              {...value}
+            />
+          ))}
+        </View>
       </View>
     </Card>
   )
@@ -62,12 +64,8 @@ export function ReceiverCoverageCard({ series, isShown, onToggle }) {
 const styles = StyleSheet.create({
   card: { padding: 0, paddingBottom: 12, overflow: 'hidden' },
   header: { minHeight: SIZES.touchTarget, paddingHorizontal: SIZES.margin, paddingVertical: 4 },
-  stats: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: 8,
-    paddingLeft: SIZES.margin,
-    paddingRight: 8
-  },
+  // Not on `stats`: Yoga ignores the padding of a wrapping row when it resolves a percentage `minWidth`.
+  statsInset: { paddingLeft: SIZES.margin, paddingRight: 8 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
   stat: { flexGrow: 1, paddingRight: 4 }
 })
