@@ -9,7 +9,7 @@ const SPECIFICATION_FIELDS = 'hex flight lat lon alt_baro gs track baro_rate squ
 const MESSAGES_PER_AIRCRAFT_SECOND = 6
 
 const DEFAULT_BEHAVIOR = {
-  // Rows to serve in place of the simulated traffic.
+  // Rows to serve in place of the simulated traffic, or a function from `nowMs` to rows.
   aircraft: null,
   // A result of `parseRecording`, played in a loop at one document a second.
   recording: null,
@@ -62,7 +62,8 @@ export function createMockReceiver({
   }
 
   async function listRows(nowMs) {
-    if (behavior.aircraft) return applyEmergency(behavior.aircraft)
+    const { aircraft } = behavior
+    if (aircraft) return applyEmergency(Array.isArray(aircraft) ? aircraft : aircraft(nowMs))
     const { rows, getEmergencyHex } = await getTraffic(nowMs)
     const formattedRows = dialect === 'readsb' ? rows : rows.map(pickSpecificationFields)
     return applyEmergency(formattedRows, getEmergencyHex)
