@@ -5,6 +5,9 @@ export const MAX_PENDING_POINT_COUNT = 100_000
 export const MAX_PENDING_RECORD_COUNT = 20_000
 
 const MAX_BATCH_FLIGHT_COUNT = 500
+// Closing a flight re-encodes its whole track on the JavaScript thread, and after a long stop every
+// open flight closes at once.
+const MAX_BATCH_CLOSED_COUNT = 15
 
 /** The changes that the logbook does not have yet. `flights` is in order of first change. */
 export function createPendingWrites() {
@@ -75,11 +78,14 @@ export function takeBatches(pendingWrites, { isUrgentOnly }) {
   const openFlights = isUrgentOnly ? urgentFlights : new Set([...urgentFlights, ...flights.keys()])
   const batches = []
   let batch = createBatch()
+  let closedCount = 0
   for (const openFlight of openFlights) {
-    if (batch.flights.length === MAX_BATCH_FLIGHT_COUNT) {
+    if (batch.flights.length === MAX_BATCH_FLIGHT_COUNT || closedCount === MAX_BATCH_CLOSED_COUNT) {
       batches.push(batch)
       batch = createBatch()
+      closedCount = 0
     }
+    if (openFlight.flight.state === 'closed') closedCount++
     appendFlight(batch, openFlight, flights.get(openFlight))
     removeFlight(pendingWrites, openFlight)
   }

@@ -31,6 +31,11 @@ describe('pending writes', () => {
     expect(batches.map(({ flights }) => flights.length)).toEqual([500, 1])
   })
 
+  it('close at most 15 flights in one transaction', () => {
+    const batches = takeUrgent(createTrackerHarness().receive(buildRows(31)).advanceSeconds(600))
+    expect(batches.map(({ flights }) => flights.length)).toEqual([15, 15, 1])
+  })
+
   it('do not change after they are taken', () => {
     const harness = createTrackerHarness().receive(buildRow())
     const [{ flights }] = takeUrgent(harness)
