@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 12, gap: 8 },
   body: { flexDirection: 'row', gap: 12 },
   text: { flex: 1, justifyContent: 'center' },
-  actions: { justifyContent: 'flex-end' }
+  actions: { justifyContent: 'flex-end', columnGap: 4 }
 })

@@ -56,6 +56,7 @@ export function MapControls({ insets, isWide, isCompact, isCovered, onRecenter }
   const { units } = useFormatters()
   const home = useSelector(selectHome)
   const condition = useVisibleSelector(selectTrafficCondition)
+  const isStrip = isCompact && isWide
   const HomeCard = home ? NextOverheadCard : SetHomeButton
 
   return (
@@ -70,8 +71,13 @@ export function MapControls({ insets, isWide, isCompact, isCovered, onRecenter }
       {!isCovered && (
         <View style={styles.bottom}>
           <View style={styles.bottomRow}>
-            <View style={[styles.bottomLeft, isCompact && isWide && styles.bottomStrip]}>
-              {!condition && <AltitudeLegend units={units} style={styles.legend} />}
+            <View style={[styles.bottomLeft, isStrip && styles.bottomStrip]}>
+              {!condition && (
+                <AltitudeLegend
+                  units={units}
+                  style={[styles.legend, isStrip && styles.stripLegend]}
+                />
+              )}
               {!condition && isWide && (
                 <HomeCard
                   style={[styles.card, isCompact ? commonStyles.fill : styles.stackedCard]}
@@ -103,6 +109,7 @@ const styles = StyleSheet.create({
   bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, pointerEvents: 'box-none' },
   bottomLeft: { flex: 1, alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
   bottomStrip: { flexDirection: 'row-reverse', alignItems: 'flex-end', justifyContent: 'flex-end' },
+  stripLegend: { alignSelf: 'flex-end' },
   legend: { pointerEvents: 'none' },
   buttons: { gap: 8, pointerEvents: 'box-none' },
   card: { maxWidth: 360 },

@@ -7,12 +7,13 @@ import { useServices } from '../../../session'
 import { useAirframeWatch } from '../../../store/alerts/useAirframeWatch'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, SIZES } from '../../../styles/tokens'
-import { AppButton, DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../ui'
+import { AppButton, DENSE_MAX_FONT_SCALE, MaxFontScaleContext, useLayout } from '../../../ui'
 
 export function AircraftActions({ aircraft, onLayout }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
+  const { hasLargeText } = useLayout()
   const { logbook } = useServices()
   const { isWatched, toggleWatch } = useAirframeWatch(aircraft)
   const { flightId } = aircraft
@@ -26,14 +27,14 @@ export function AircraftActions({ aircraft, onLayout }) {
         <View style={[commonStyles.contentColumn, styles.buttons]}>
           <AppButton
             mode={isWatched ? 'outlined' : 'primary'}
-            icon={isWatched ? 'bell-check' : 'bell-plus-outline'}
+            icon={!hasLargeText && (isWatched ? 'bell-check' : 'bell-plus-outline')}
             label={t(isWatched ? 'live.sheet.watching' : 'live.sheet.watch')}
             onPress={toggleWatch}
             style={styles.button}
           />
           <AppButton
             mode="tonal"
-            icon="book-open-variant"
+            icon={!hasLargeText && 'book-open-variant'}
             label={t('live.sheet.openInLogbook')}
             disabled={!logbook || flightId === null}
             onPress={() => navigation.navigate('FlightDetail', { flightId })}

@@ -63,7 +63,7 @@ export function UnreachableNotice({ style }) {
         onPress={() => navigation.navigate('Receivers')}
       />
       <AppButton
-        mode="tonal"
+        mode={mayLackPermission ? 'text' : 'tonal'}
         icon={mayLackPermission ? undefined : 'refresh'}
         label={t('live.unreachable.retry')}
         onPress={() => pipeline?.retry()}

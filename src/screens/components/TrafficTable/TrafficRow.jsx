@@ -83,7 +83,7 @@ export const TrafficRow = memo(function TrafficRow({ aircraft, isSelected, shows
           </AppText>
           <AircraftFlag aircraft={aircraft} />
         </View>
-        <AppText variant="monoCaption" numberOfLines={1}>
+        <AppText variant="monoCaption" numberOfLines={2}>
           {registration ?? MISSING_VALUE}
           <AppText variant="caption">{' · '}</AppText>
           {typeCode ?? MISSING_VALUE}
