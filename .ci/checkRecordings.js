@@ -2,10 +2,10 @@
 // Usage: tsx .ci/checkRecordings.js DATA_DIRECTORY (with recordings/, samples/ and upstream/)
 import { execFile } from 'node:child_process'
 import fs from 'node:fs'
-import os from 'node:os'
 import path from 'node:path'
 import { isDeepStrictEqual, promisify } from 'node:util'
 
+import { createTemporaryDirectory } from '../scripts/createTemporaryDirectory'
 import { buildReference } from '../scripts/reference'
 import { REPLAY_CASES } from './replayCases'
 
@@ -45,7 +45,7 @@ async function checkCase({ file, stage, home, checks }, dataDirectory, reference
 }
 
 async function checkRecordings(dataDirectory) {
-  const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-check-'))
+  const directory = createTemporaryDirectory()
   const results = []
   try {
     const referencePaths = await buildReferences(directory, path.join(dataDirectory, 'upstream'))

@@ -4,9 +4,10 @@ import path from 'node:path'
 import lockfile from 'proper-lockfile'
 
 import { buildMapPage } from './buildMapPage'
+import { resolveProjectPath } from './projectFiles'
 import { buildReference } from './reference'
 
-const GENERATED_DIRECTORY = path.join(__dirname, '../assets/generated')
+const GENERATED_DIRECTORY = resolveProjectPath('assets/generated')
 
 const LOCK_OPTIONS = {
   lockfilePath: path.join(GENERATED_DIRECTORY, 'build.lock'),

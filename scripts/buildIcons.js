@@ -7,16 +7,16 @@ import path from 'node:path'
 import sharp from 'sharp'
 
 import { COLORS } from '../src/styles/tokens'
+import { resolveProjectPath } from './projectFiles'
 
-const ROOT_DIRECTORY = path.join(__dirname, '..')
-const ANDROID_DIRECTORY = path.join(ROOT_DIRECTORY, 'android/app/src/main/res')
-const IOS_DIRECTORY = path.join(ROOT_DIRECTORY, 'ios/RooftopRadar/Images.xcassets')
+const ANDROID_DIRECTORY = resolveProjectPath('android/app/src/main/res')
+const IOS_DIRECTORY = resolveProjectPath('ios/RooftopRadar/Images.xcassets')
 
 const LOGO_SIZE = 96
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 }
 
 // The first element of the logo is its background tile. The others form the glyph.
-const LOGO = readFileSync(path.join(ROOT_DIRECTORY, 'assets/images/logo.svg'), 'utf8').replace(
+const LOGO = readFileSync(resolveProjectPath('assets/images/logo.svg'), 'utf8').replace(
   /<\/?svg[^>]*>/g,
   ''
 )

@@ -3,13 +3,13 @@ import { dirname, join } from 'node:path'
 import { build } from 'esbuild'
 
 import { COLORS, FONTS, MAP_COLORS } from '../src/styles/tokens'
+import { resolveProjectPath } from './projectFiles'
 
-const ROOT_DIRECTORY = join(__dirname, '..')
-const SOURCE_DIRECTORY = join(ROOT_DIRECTORY, 'src/mapPage')
-const TILE_DIRECTORY = join(ROOT_DIRECTORY, 'assets/map/tiles')
+const SOURCE_DIRECTORY = resolveProjectPath('src/mapPage')
+const TILE_DIRECTORY = resolveProjectPath('assets/map/tiles')
 const PAGE_FONTS = [FONTS.regular, FONTS.medium, FONTS.condensed, FONTS.monoBold]
 
-export const MAP_PAGE_DIRECTORY = join(ROOT_DIRECTORY, 'assets/generated/map')
+export const MAP_PAGE_DIRECTORY = resolveProjectPath('assets/generated/map')
 
 /** Builds the map page into `MAP_PAGE_DIRECTORY`, writing only the files that have changed. */
 export async function buildMapPage() {
@@ -30,7 +30,7 @@ export async function buildMapPage() {
     ...outputFiles.map(({ path, contents }) => writeIfChanged(path, contents)),
     copyIfChanged(join(SOURCE_DIRECTORY, 'index.html'), 'index.html'),
     ...PAGE_FONTS.map((font) =>
-      copyIfChanged(join(ROOT_DIRECTORY, `assets/fonts/${font}.ttf`), `fonts/${font}.ttf`)
+      copyIfChanged(resolveProjectPath(`assets/fonts/${font}.ttf`), `fonts/${font}.ttf`)
     ),
     ...tileNames.map((name) => copyIfChanged(join(TILE_DIRECTORY, name), `tiles/${name}`))
   ])

@@ -2,10 +2,11 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { TILE_LEVELS } from '../src/mapPage/basemap/tileScheme'
+import { resolveProjectPath } from './projectFiles'
 import { createTileBundles } from './tiles/createTileBundles'
 import { readBasemapLayers } from './tiles/readBasemapLayers'
 
-const OUTPUT_DIRECTORY = join(__dirname, '../assets/map/tiles')
+const OUTPUT_DIRECTORY = resolveProjectPath('assets/map/tiles')
 
 function buildTiles(basemapDirectory) {
   const layers = readBasemapLayers(basemapDirectory)

@@ -1,7 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { rmSync } from 'node:fs'
 import path from 'node:path'
 
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
 import { OUTPUT_DIRECTORY } from '../../scripts/reference/paths'
 import { createTrafficSimulator, DEMO_RECEIVERS } from '../../src/demo'
 import { openReference } from '../../src/reference'
@@ -15,7 +15,7 @@ export const REFERENCE_PATH = path.join(OUTPUT_DIRECTORY, 'reference.sqlite')
 const EMERGENCY_PERIOD_MS = 10 * MINUTE_MS
 
 async function loadSimulator() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'rooftop-radar-traffic-'))
+  const directory = createTemporaryDirectory()
   const database = createNodeDatabase({ directory, referencePath: REFERENCE_PATH })
   const connection = await database.openReference()
   try {

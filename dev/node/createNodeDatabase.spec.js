@@ -1,13 +1,13 @@
 import fs from 'node:fs'
-import os from 'node:os'
 import path from 'node:path'
 
-import { createNodeDatabase } from './createNodeDatabase.js'
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
+import { createNodeDatabase } from './createNodeDatabase'
 
 let directory
 
 beforeEach(() => {
-  directory = fs.mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-'))
+  directory = createTemporaryDirectory()
 })
 
 afterEach(() => fs.rmSync(directory, { recursive: true }))

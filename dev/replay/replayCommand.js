@@ -1,8 +1,8 @@
 import fs from 'node:fs'
-import os from 'node:os'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
 import { buildReference } from '../../scripts/reference'
 import { openLogbook } from '../../src/logbook'
 import { openReference } from '../../src/reference'
@@ -70,7 +70,7 @@ async function runReplay() {
   const { filePath, home, referencePath: givenPath } = readArguments()
   const texts = readDocuments(filePath)
   const referencePath = givenPath ?? (await buildReference()).databasePath
-  const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-replay-'))
+  const directory = createTemporaryDirectory()
   try {
     const result = await replayInDirectory(directory, { texts, home, referencePath })
     console.log(JSON.stringify(result, formatDatetime, 2))

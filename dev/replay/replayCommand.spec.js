@@ -1,14 +1,14 @@
 import { spawnSync } from 'node:child_process'
 import fs from 'node:fs'
-import os from 'node:os'
 import path from 'node:path'
 
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
 import { buildRow, getPosition } from '../testing/trafficFixtures'
 
 const COMMAND_PATH = path.join(__dirname, 'replayCommand.js')
 let directory
 
-beforeEach(() => (directory = fs.mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-'))))
+beforeEach(() => (directory = createTemporaryDirectory()))
 afterEach(() => fs.rmSync(directory, { recursive: true }))
 
 function runReplay(fileName, ...options) {

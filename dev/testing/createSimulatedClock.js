@@ -1,7 +1,10 @@
 import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 
+/** The time at which a simulated clock starts by default. */
+export const START_MS = Date.UTC(2027, 0, 11, 12)
+
 /** A platform `clock` whose time moves only through `advance` and `stepWallClock`. */
-export function createSimulatedClock(startMs = Date.UTC(2027, 0, 11, 12)) {
+export function createSimulatedClock(startMs = START_MS) {
   const timers = new Map()
   let wallClockOffsetMs = startMs
   let monotonicMs = 0

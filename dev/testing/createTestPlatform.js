@@ -1,11 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { rmSync } from 'node:fs'
 import path from 'node:path'
 import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 
 import { cleanup } from '@testing-library/react-native'
 
 import { version } from '../../package.json'
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
 import { REFERENCE_PATH } from '../mockReceiver/createTrafficSource'
 import { createNodeDatabase } from '../node/createNodeDatabase'
 import { createNodeFiles } from '../node/createNodeFiles'
@@ -47,7 +47,7 @@ function createSettingsStorage() {
  * `deviceState` overrides keys of the device store. Everything is released after the test.
  */
 export function createTestPlatform(deviceState = {}) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'rooftop-radar-test-'))
+  const directory = createTemporaryDirectory()
   const databaseDirectory = path.join(directory, 'databases')
   const clock = createSimulatedClock()
   const device = createDeviceStore(createMemoryStorage())

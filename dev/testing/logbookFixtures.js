@@ -1,14 +1,14 @@
 import fs from 'node:fs'
-import os from 'node:os'
 import path from 'node:path'
 
-import { createBackup, exportLogbookCsv, openLogbook } from '../../src/logbook/index.js'
-import { MINUTE_MS } from '../../src/tools/time.js'
-import { createNodeDatabase } from '../node/createNodeDatabase.js'
-import { createNodeFiles } from '../node/createNodeFiles.js'
-import { createSimulatedClock } from './createSimulatedClock.js'
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
+import { createBackup, exportLogbookCsv, openLogbook } from '../../src/logbook'
+import { MINUTE_MS } from '../../src/tools/time'
+import { createNodeDatabase } from '../node/createNodeDatabase'
+import { createNodeFiles } from '../node/createNodeFiles'
+import { createSimulatedClock, START_MS } from './createSimulatedClock'
 
-export const NOW_MS = Date.UTC(2027, 0, 11, 12)
+export const NOW_MS = START_MS
 
 /** A closed ten-minute Flight with a new id of `logbook`, first seen an hour before `NOW_MS`. */
 export function buildFlight(logbook, { firstSeenAt = NOW_MS - 60 * MINUTE_MS, ...overrides } = {}) {
@@ -73,7 +73,7 @@ export async function writeFlights(logbook, overridesList) {
  * `openLogbook`. `pickPath` sets the document picker's result. `remove` closes and deletes it all.
  */
 export function createInstallation(nowMs = NOW_MS) {
-  const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-'))
+  const directory = createTemporaryDirectory()
   const database = createNodeDatabase({ directory })
   const clock = createSimulatedClock(nowMs)
   const logbooks = []

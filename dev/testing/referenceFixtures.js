@@ -1,10 +1,10 @@
 import fs from 'node:fs'
-import os from 'node:os'
 import path from 'node:path'
 import { gzipSync } from 'node:zlib'
 import { strToU8, zipSync } from 'fflate'
 import { createTar } from 'nanotar'
 
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
 import { buildReference } from '../../scripts/reference'
 import { UPSTREAM_SOURCES } from '../../scripts/reference/upstreamSources'
 import { openReference } from '../../src/reference'
@@ -74,10 +74,6 @@ export function writeUpstreamFiles(directory) {
   for (const [fileName, bytes] of Object.entries(buildUpstreamFiles())) {
     fs.writeFileSync(path.join(directory, fileName), bytes)
   }
-}
-
-export function createTemporaryDirectory() {
-  return fs.mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-'))
 }
 
 /** Gives the tests of a spec file a `reference` of `stage`. `full` adds `buildUpstreamFiles`. */

@@ -1,13 +1,13 @@
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
+import { readdir, readFile, rm } from 'node:fs/promises'
 import path from 'node:path'
 
 import { createNodeDatabase } from '../../dev/node/createNodeDatabase'
 import { seedLogbook } from '../../dev/testing/seedLogbook'
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
 
 /** Runs `writeLogbook(logbook)` on a new logbook and returns its files as Buffers by name. */
 export async function createLogbookFiles(clock, writeLogbook) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'rooftop-radar-logbook-'))
+  const directory = createTemporaryDirectory()
   try {
     await seedLogbook({ database: createNodeDatabase({ directory }), clock }, writeLogbook)
 

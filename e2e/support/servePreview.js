@@ -1,10 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
+import { rm } from 'node:fs/promises'
 
 import { startPreviewReceivers } from '../../dev/mockReceiver/startPreviewReceivers'
 import { createViteConfig } from '../../dev/preview/server/createViteConfig'
 import { buildAssets } from '../../scripts/assets'
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
 
 /**
  * Builds the preview for production in a temporary directory and serves it on an ephemeral port.
@@ -15,7 +14,7 @@ export async function servePreview() {
 
   await buildAssets()
   const mockReceivers = await startPreviewReceivers()
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'rooftop-radar-preview-'))
+  const outputDirectory = createTemporaryDirectory()
 
   const { build, mergeConfig, preview } = await import('vite')
   const config = mergeConfig(createViteConfig({ mode: 'production', mockReceivers }), {

@@ -6,7 +6,7 @@ import { XMLParser } from 'fast-xml-parser'
 import { name as appName } from '../../app.json'
 import { version } from '../../package.json'
 import { COLORS } from '../../src/styles/tokens'
-import { readProjectFile, resolveProjectPath } from './projectFiles'
+import { readProjectFile, resolveProjectPath } from '../projectFiles'
 
 const MAIN_DIRECTORY = 'android/app/src/main'
 const RESOURCE_DIRECTORY = `${MAIN_DIRECTORY}/res`

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { existsSync } from 'node:fs'
 
-import { readProjectFile, resolveProjectPath } from './projectFiles'
+import { readProjectFile, resolveProjectPath } from '../projectFiles'
 import { runReactNative } from './runReactNative'
 
 const APPLICATION_ID = 'com.rooftopradar.app'

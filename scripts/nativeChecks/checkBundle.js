@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { ROOT_DIRECTORY, resolveProjectPath } from './projectFiles'
+import { ROOT_DIRECTORY, resolveProjectPath } from '../projectFiles'
 import { runReactNative } from './runReactNative'
 
 const DEVELOPMENT_SOURCE = /^(\.ci|bench|dev|e2e|scripts)\/|^src\/.*\.spec\.jsx?$/

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { readdirSync } from 'node:fs'
 import path from 'node:path'
 
-import { ROOT_DIRECTORY } from './projectFiles'
+import { ROOT_DIRECTORY } from '../projectFiles'
 import { runReactNative } from './runReactNative'
 
 const EXPECTED_FILE_NAMES = {

@@ -1,15 +1,14 @@
 // Usage: npm run check:native
 // Runs the steps of both release builds that need neither Xcode nor the Android SDK.
 
-import { mkdtempSync, rmSync } from 'node:fs'
-import os from 'node:os'
-import path from 'node:path'
+import { rmSync } from 'node:fs'
 
+import { createTemporaryDirectory } from '../createTemporaryDirectory'
 import { checkAutolinking } from './checkAutolinking'
 import { checkBundle } from './checkBundle'
 import { checkCodegen } from './checkCodegen'
 
-const outputDirectory = mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-native-'))
+const outputDirectory = createTemporaryDirectory()
 try {
   checkAutolinking()
   console.log('Autolinking passed')

@@ -9,7 +9,7 @@ import { displayName, name as appName } from '../../app.json'
 import { version } from '../../package.json'
 import { COLORS, FONTS } from '../../src/styles/tokens'
 import { buildAssets } from '../assets'
-import { readProjectFile, resolveProjectPath } from './projectFiles'
+import { readProjectFile, resolveProjectPath } from '../projectFiles'
 
 const APP_DIRECTORY = 'ios/RooftopRadar'
 const CATALOG_DIRECTORY = `${APP_DIRECTORY}/Images.xcassets`

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process'
 
-import { ROOT_DIRECTORY } from './projectFiles'
+import { ROOT_DIRECTORY } from '../projectFiles'
 
 /** Runs the React Native CLI and returns its standard output. Throws on a non-zero exit code. */
 export function runReactNative(args) {

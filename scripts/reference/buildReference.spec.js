@@ -5,10 +5,10 @@ import { setupServer } from 'msw/native'
 
 import {
   buildUpstreamFiles,
-  createTemporaryDirectory,
   TEST_SOURCES,
   writeUpstreamFiles
 } from '../../dev/testing/referenceFixtures'
+import { createTemporaryDirectory } from '../createTemporaryDirectory'
 import { buildReference } from './buildReference'
 
 const server = setupServer()

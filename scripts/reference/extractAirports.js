@@ -1,16 +1,11 @@
 import fs from 'node:fs'
 import path from 'node:path'
-import { gunzipSync } from 'node:zlib'
 import Papa from 'papaparse'
 
+import { readBasemapFeatures } from '../readBasemapFeatures'
 import { getCityName } from './names'
 
 const EXTRACTED_SIZES = ['large', 'medium']
-
-function readFeatures(basemapDirectory, layerName) {
-  const bytes = fs.readFileSync(path.join(basemapDirectory, `${layerName}.geojson.gz`))
-  return JSON.parse(gunzipSync(bytes)).features
-}
 
 function writeCsv(filePath, rows) {
   fs.writeFileSync(filePath, `${Papa.unparse(rows, { newline: '\n' })}\n`)
@@ -18,7 +13,7 @@ function writeCsv(filePath, rows) {
 
 /** Writes airports.csv and runways.csv for the large and medium airports of the basemap. */
 export function extractAirports(basemapDirectory, outputDirectory) {
-  const airports = readFeatures(basemapDirectory, 'airports')
+  const airports = readBasemapFeatures(basemapDirectory, 'airports')
     .filter(({ properties }) => EXTRACTED_SIZES.includes(properties.size))
     .map(({ properties, geometry }) => ({
       ident: properties.ident,
@@ -32,7 +27,7 @@ export function extractAirports(basemapDirectory, outputDirectory) {
     }))
 
   const idents = new Set(airports.map((airport) => airport.ident))
-  const runways = readFeatures(basemapDirectory, 'runways')
+  const runways = readBasemapFeatures(basemapDirectory, 'runways')
     .filter(({ properties }) => idents.has(properties.airport))
     .map(({ properties, geometry }) => {
       const [[startLon, startLat], [endLon, endLat]] = geometry.coordinates

@@ -2,7 +2,7 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { gzipSync } from 'node:zlib'
 
-import { createTemporaryDirectory } from '../../dev/testing/referenceFixtures'
+import { createTemporaryDirectory } from '../createTemporaryDirectory'
 import { extractAirports } from './extractAirports'
 
 let directory

@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs'
-import { join } from 'node:path'
-import { gunzipSync } from 'node:zlib'
+import { readBasemapFeatures } from '../readBasemapFeatures'
 
 const AIRPORT_MIN_ZOOMS = { large: 7, medium: 8, small: 11 }
 const RUNWAY_MIN_ZOOMS = { large: 7, medium: 8, small: 9 }
@@ -10,10 +8,7 @@ const RUNWAY_MIN_ZOOMS = { large: 7, medium: 8, small: 9 }
  * feature has `minZoom`; towns and airports also have `name`, and are ordered by importance.
  */
 export function readBasemapLayers(directory) {
-  function readFeatures(name) {
-    return JSON.parse(gunzipSync(readFileSync(join(directory, `${name}.geojson.gz`)))).features
-  }
-
+  const readFeatures = (layerName) => readBasemapFeatures(directory, layerName)
   const roads = readFeatures('roads')
   const countryBorders = readFeatures('country_borders')
   const airports = readFeatures('airports')

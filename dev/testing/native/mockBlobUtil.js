@@ -2,12 +2,13 @@
 // between the library's Android and iOS sources, selected by `Platform.OS`.
 
 import fs from 'node:fs'
-import os from 'node:os'
 import path from 'node:path'
 
 import { Platform } from 'react-native'
 
-const ROOT_DIRECTORY = fs.mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-device-'))
+import { createTemporaryDirectory } from '../../../scripts/createTemporaryDirectory'
+
+const ROOT_DIRECTORY = createTemporaryDirectory()
 const DIRECTORY_NAMES = ['CacheDir', 'DocumentDir', 'LibraryDir', 'MainBundleDir']
 
 export const dirs = Object.fromEntries(
