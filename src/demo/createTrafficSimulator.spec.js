@@ -1,3 +1,4 @@
+import { START_MS } from '../../dev/testing/createSimulatedClock'
 import { setUpReference } from '../../dev/testing/referenceFixtures'
 import { parseAircraftRow } from '../receivers/parseAircraftRow'
 import { openReference, selectRouteLeg } from '../reference'
@@ -9,7 +10,6 @@ import { createTrafficSimulator } from './createTrafficSimulator'
 import { AIRLINES, MAJOR_AIRPORT_CODES } from './fleet/airlines'
 import { unprojectPoint } from './plane'
 
-const START_MS = Date.UTC(2027, 0, 11, 12)
 const AMSTERDAM = { lat: 52.35, lon: 4.9, elevationFt: 0 }
 
 const context = setUpReference()

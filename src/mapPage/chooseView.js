@@ -1,4 +1,5 @@
 import { getDistanceNm } from '../tools/geo'
+import { clampValue } from '../tools/math'
 import { MAX_ZOOM, MIN_ZOOM } from './basemap/tileScheme'
 import { getScale, getWorldUnitsPerNm, projectToWorld, wrapWorldOffset } from './viewport'
 
@@ -68,5 +69,5 @@ function getFitZoom(worldWidth, worldHeight, area, maxZoom) {
   const width = Math.max(area.right - area.left - 2 * PADDING_PX, MIN_FIT_SIZE_PX)
   const height = Math.max(area.bottom - area.top - 2 * PADDING_PX, MIN_FIT_SIZE_PX)
   const scale = Math.min(width / worldWidth, height / worldHeight)
-  return Math.max(MIN_ZOOM, Math.min(maxZoom, Math.log2(scale / getScale(0))))
+  return clampValue(Math.log2(scale / getScale(0)), MIN_ZOOM, maxZoom)
 }

@@ -1,4 +1,5 @@
 import { wrapDegrees } from '../tools/geo'
+import { clampValue } from '../tools/math'
 import { MAX_ZOOM, MIN_ZOOM } from './basemap/tileScheme'
 import { chooseView } from './chooseView'
 import {
@@ -111,7 +112,7 @@ export function createCamera({ map, scene, isAnimated, onGestureEnd }) {
     const size = map.getSize()
     if (!scene.options || size.x === 0 || size.y === 0) return
     if (requestedView) {
-      const zoom = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, requestedView.zoom ?? map.getZoom()))
+      const zoom = clampValue(requestedView.zoom ?? map.getZoom(), MIN_ZOOM, MAX_ZOOM)
       setView({ center: projectToWorld(requestedView), zoom })
       requestedView = null
     }

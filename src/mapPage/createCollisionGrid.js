@@ -1,3 +1,5 @@
+import { clampValue } from '../tools/math'
+
 const CELL_SIZE_PX = 4
 
 /** Records which parts of the screen are taken. A box is `{ left, top, right, bottom }`. */
@@ -7,11 +9,11 @@ export function createCollisionGrid({ width, height }) {
   const cells = new Uint8Array(columnCount * rowCount)
 
   function toColumn(x) {
-    return Math.max(0, Math.min(columnCount - 1, Math.floor(x / CELL_SIZE_PX)))
+    return clampValue(Math.floor(x / CELL_SIZE_PX), 0, columnCount - 1)
   }
 
   function toRow(y) {
-    return Math.max(0, Math.min(rowCount - 1, Math.floor(y / CELL_SIZE_PX)))
+    return clampValue(Math.floor(y / CELL_SIZE_PX), 0, rowCount - 1)
   }
 
   function reserve({ left, top, right, bottom }) {

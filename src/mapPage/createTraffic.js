@@ -1,5 +1,6 @@
 import { getAircraftColor, getAltitudeColor } from '../styles/tokens'
 import { RADIANS_PER_DEGREE } from '../tools/geo'
+import { clampValue } from '../tools/math'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../tools/time'
 import { TRAIL_INTERVAL_MS } from './messages'
 import { getWorldUnitsPerNm, projectToWorld, wrapWorldOffset } from './viewport'
@@ -125,7 +126,7 @@ function applyReport(aircraft, report) {
 
 function getExtrapolationMs(ageMs, timeScale) {
   const limitMs = Math.max(MAX_EXTRAPOLATION_MS, MIN_EXTRAPOLATION_FRAME_MS * timeScale)
-  return Math.max(0, Math.min(ageMs, limitMs))
+  return clampValue(ageMs, 0, limitMs)
 }
 
 function setCorrection(aircraft, drawnPosition, elapsedMs) {

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE, wrapDegrees } from '../tools/geo'
+import { clampValue } from '../tools/math'
 
 // World coordinates are Web Mercator, with x and y from 0 to 1. Screen coordinates are CSS pixels.
 
@@ -7,7 +8,7 @@ const MAX_LAT = 85.05112878
 const EQUATOR_NM = 21600
 
 export function projectToWorld({ lat, lon }) {
-  const latSine = Math.sin(Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * RADIANS_PER_DEGREE)
+  const latSine = Math.sin(clampValue(lat, -MAX_LAT, MAX_LAT) * RADIANS_PER_DEGREE)
   return { x: lon / 360 + 0.5, y: 0.5 - Math.atanh(latSine) / (2 * Math.PI) }
 }
 

@@ -1,6 +1,7 @@
 import { bisector } from 'd3-array'
 
 import { getBearingDeg, wrapDegrees } from '../tools/geo'
+import { interpolateValue } from '../tools/math'
 import { STALE_TIMEOUT_MS } from '../tracking'
 
 const MAX_HEADING_SEARCH_POINT_COUNT = 24
@@ -13,8 +14,8 @@ export function startsAfterGap(point, previous) {
   return point.startsSegment || point.t - previous.t > STALE_TIMEOUT_MS
 }
 
-function interpolateValue(from, to, fraction) {
-  return from === null || to === null ? from : from + (to - from) * fraction
+function interpolateNullable(from, to, fraction) {
+  return from === null || to === null ? from : interpolateValue(from, to, fraction)
 }
 
 /** The direction of the latest movement that ends at or before the point at `endIndex`. */
@@ -45,9 +46,9 @@ export function sampleTrack(track, timeMs) {
   return {
     lat: interpolateValue(from.lat, to.lat, fraction),
     lon: wrapDegrees(from.lon + wrapDegrees(to.lon - from.lon) * fraction),
-    altFt: interpolateValue(from.altFt, to.altFt, fraction),
+    altFt: interpolateNullable(from.altFt, to.altFt, fraction),
     isOnGround: from.isOnGround,
-    gsKt: interpolateValue(from.gsKt, to.gsKt, fraction),
+    gsKt: interpolateNullable(from.gsKt, to.gsKt, fraction),
     trackDeg: findTrackDeg(track, isInterpolated ? index + 1 : index),
     positionAt: isInterpolated ? timeMs : from.t
   }

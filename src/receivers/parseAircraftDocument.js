@@ -1,7 +1,7 @@
 import { isAircraftRow, parseAircraftRow } from './parseAircraftRow'
 
 export const MAX_DOCUMENT_BYTES = 10_000_000
-export const MAX_AIRCRAFT_COUNT = 20_000
+const MAX_AIRCRAFT_COUNT = 20_000
 
 /**
  * Parses the body of `aircraft.json` or `data.json` in any decoder's dialect. `reports` holds one

@@ -1,7 +1,7 @@
 import { KNOWN_ENDPOINTS } from './endpoints'
 import { fetchAircraftDocument } from './fetchAircraftDocument'
 
-export const PROBE_TIMEOUT_MS = 2000
+const PROBE_TIMEOUT_MS = 2000
 
 /** Whether `result` shows that no HTTP server listens on the port, whatever the path. */
 export function isPortClosed(result) {

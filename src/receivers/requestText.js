@@ -1,6 +1,6 @@
 import { MAX_DOCUMENT_BYTES } from './parseAircraftDocument'
 
-export const REQUEST_TIMEOUT_MS = 5000
+const REQUEST_TIMEOUT_MS = 5000
 
 // Both operating systems cache GET responses, and several feeders send no cache header.
 const REQUEST_HEADERS = { 'Cache-Control': 'no-cache, no-store' }

@@ -1,4 +1,5 @@
 export { DATA_CREDITS } from './dataCredits'
+export { SURFACE_CATEGORIES } from './emitterCategories'
 export { getUsRegistration } from './getUsRegistration'
 export { openReference } from './openReference'
 export { selectRouteLeg } from './selectRouteLeg'

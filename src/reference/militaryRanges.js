@@ -1,6 +1,6 @@
 // Inclusive address ranges. They are narrower than the blocks that states reserve, because those
 // also contain airliners.
-export const MILITARY_RANGES = [
+const MILITARY_RANGES = [
   [0x0a4000, 0x0a4fff], // Algeria
   [0x0ac700, 0x0ac8ff], // Colombia
   [0x33fc00, 0x33ffff], // Italy

@@ -1,5 +1,6 @@
 import { listAirportsByCode, listNearestAirports } from './airportQueries'
 import { getAirlineCode } from './callsigns'
+import { SILHOUETTES_BY_CATEGORY } from './emitterCategories'
 import { lookUpAirframes, parseAddress } from './lookUpAirframes'
 import { lookUpRoutes } from './lookUpRoutes'
 
@@ -13,21 +14,6 @@ const NAME_TABLES_SQL = `
      FROM country_blocks) AS countryBlocks`
 
 const EMPTY_NAME_TABLES = { airlines: '[]', types: '[]', countryBlocks: '[]' }
-
-// ADS-B emitter categories, for aircraft whose type is unknown.
-const SILHOUETTES_BY_CATEGORY = new Map([
-  ['A1', 'lightSingle'],
-  ['A2', 'businessJet'],
-  ['A3', 'narrowbody'],
-  ['A4', 'narrowbody'],
-  ['A5', 'widebody'],
-  ['A6', 'fighter'],
-  ['A7', 'helicopter'],
-  ['B1', 'glider'],
-  ['B2', 'balloon'],
-  ['B4', 'lightSingle'],
-  ...['C0', 'C1', 'C2', 'C3', 'C4', 'C5'].map((category) => [category, 'groundVehicle'])
-])
 
 /** Blocks nest, such as Hong Kong inside China, so the narrowest match is the country. */
 function findCountry(countryBlocks, address) {

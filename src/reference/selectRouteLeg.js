@@ -40,28 +40,29 @@ function getTrackErrorDeg(aircraft, destination) {
   return Math.abs(wrapDegrees(aircraft.trackDeg - getBearingDeg(aircraft, destination)))
 }
 
-/** How badly `aircraft` fits the leg: 0 is a perfect fit and Infinity is implausible. */
+/** The cost of matching `aircraft` to the leg: 0 is an exact match and Infinity is implausible. */
 function getLegCost({ origin, destination }, aircraft) {
   const flownNm = getDistanceNm(origin, aircraft)
   const remainingNm = getDistanceNm(aircraft, destination)
   const legNm = getDistanceNm(origin, destination)
-  const detour = (flownNm + remainingNm - legNm) / (MAX_DETOUR_NM + MAX_DETOUR_FRACTION * legNm)
+  const detourRatio =
+    (flownNm + remainingNm - legNm) / (MAX_DETOUR_NM + MAX_DETOUR_FRACTION * legNm)
   const airportDistanceNm = Math.min(flownNm, remainingNm)
-  if (detour > 1 || !isAltitudePlausible(aircraft, airportDistanceNm, legNm)) return Infinity
+  if (detourRatio > 1 || !isAltitudePlausible(aircraft, airportDistanceNm, legNm)) return Infinity
 
   const trackErrorDeg = getTrackErrorDeg(aircraft, destination)
   const isOffTrack = trackErrorDeg > MAX_TRACK_ERROR_DEG
   if (airportDistanceNm > TERMINAL_AREA_NM || aircraft.altFt > MAX_TERMINAL_ALT_FT) {
-    return isOffTrack ? Infinity : detour + trackErrorDeg / 180
+    return isOffTrack ? Infinity : detourRatio + trackErrorDeg / 180
   }
 
   // Near an airport the vertical rate separates departures from arrivals.
   const expectedRateSign = flownNm < remainingNm ? 1 : -1
   const expectedDirectionFpm = expectedRateSign * (aircraft.vertRateFpm ?? 0)
-  if (expectedDirectionFpm >= CLIMB_RATE_FPM) return detour
+  if (expectedDirectionFpm >= CLIMB_RATE_FPM) return detourRatio
   const isShortLeg = legNm < 2 * TERMINAL_AREA_NM
   if (expectedDirectionFpm <= -CLIMB_RATE_FPM && !isShortLeg) return Infinity
-  return detour + 0.5 + trackErrorDeg / 180
+  return detourRatio + 0.5 + trackErrorDeg / 180
 }
 
 /**

@@ -1,4 +1,4 @@
-export const EARTH_RADIUS_NM = 3440.065
+const EARTH_RADIUS_NM = 3440.065
 export const RADIANS_PER_DEGREE = Math.PI / 180
 
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ')

@@ -2,13 +2,13 @@ import { MINUTE_MS } from '../tools/time'
 import { addRecord } from './pendingWrites'
 
 export const COVERAGE_SECTOR_COUNT = 72
-const SECTOR_WIDTH_DEG = 360 / COVERAGE_SECTOR_COUNT
+export const COVERAGE_SECTOR_WIDTH_DEG = 360 / COVERAGE_SECTOR_COUNT
 
 // Local midnight is a multiple of 15 minutes in every time zone, so an interval lies in one day.
 const INTERVAL_MS = 15 * MINUTE_MS
 
 function getCoverageSectorIndex(bearingDeg) {
-  return Math.floor(bearingDeg / SECTOR_WIDTH_DEG) % COVERAGE_SECTOR_COUNT
+  return Math.floor(bearingDeg / COVERAGE_SECTOR_WIDTH_DEG) % COVERAGE_SECTOR_COUNT
 }
 
 /** The farthest positions of one receiver in the current interval. */

@@ -1,4 +1,5 @@
-const SURFACE_CATEGORIES = ['C0', 'C1', 'C2', 'C3', 'C4', 'C5']
+import { SURFACE_CATEGORIES } from '../reference'
+
 const SURFACE_TYPE_CODES = ['GND', 'TWR', 'SERV', 'EMER']
 
 /** The form in which addresses, registrations, callsigns and type codes are compared. */

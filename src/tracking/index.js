@@ -1,6 +1,6 @@
 export { ALERT_RULE_KINDS, matchesAlertRule } from './alertRules'
 export { getTrails, REMOVAL_TIMEOUT_MS, STALE_TIMEOUT_MS, TRAIL_DURATION_MS } from './contacts'
-export { COVERAGE_SECTOR_COUNT } from './coverage'
+export { COVERAGE_SECTOR_COUNT, COVERAGE_SECTOR_WIDTH_DEG } from './coverage'
 export { FLIGHT_TIMEOUT_MS } from './flights'
 export { normalizeIdentifier } from './identity'
 export { listLiveAircraft } from './liveAircraft'
@@ -11,7 +11,6 @@ export { listRecentPasses } from './recentPasses'
 export {
   createSighting,
   DEFAULT_SIGHTING_THRESHOLDS,
-  EMERGENCY_SQUAWKS,
   findHistorySightings,
   SIGHTING_KINDS
 } from './sightings'

@@ -10,7 +10,7 @@ export const SIGHTING_KINDS = [
   'closestApproach',
   'emergency'
 ]
-export const EMERGENCY_SQUAWKS = ['7500', '7600', '7700']
+const EMERGENCY_SQUAWKS = ['7500', '7600', '7700']
 export const DEFAULT_SIGHTING_THRESHOLDS = { lowPassFt: 2000, lowPassNm: 5, closeNm: 2 }
 const RARE_TYPE_FLIGHT_COUNT = 3
 
