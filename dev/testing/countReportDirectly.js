@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/tools/time.js'
+import { DAY_MS } from '../../src/tools/time'
 
 // An independent oracle for reports: plain counting over an array of flights, without SQL.
 

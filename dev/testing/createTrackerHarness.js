@@ -9,7 +9,7 @@ import {
   takeBatches,
   updateTraffic
 } from '../../src/tracking'
-import { buildReferenceStub, HOME, parseRows } from './trafficFixtures'
+import { buildReferenceStub, buildRow, getPosition, HOME, parseRows } from './trafficFixtures'
 
 /** A tracker at `HOME` whose time starts at 0, with the records that it would write. */
 export function createTrackerHarness({ airframes, routes, ...config } = {}) {
@@ -68,4 +68,10 @@ export function createTrackerHarness({ airframes, routes, ...config } = {}) {
     listCoverage: () => listWritten('coverage')
   }
   return harness
+}
+
+/** A harness that has received one aircraft at each of `distancesNm`, `intervalSec` apart. */
+export function receiveDistances(distancesNm, intervalSec) {
+  const rows = distancesNm.map((distanceNm) => buildRow(getPosition(distanceNm)))
+  return createTrackerHarness().receiveSequence(rows, intervalSec)
 }

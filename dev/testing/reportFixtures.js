@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../src/tools/time.js'
+import { HOUR_MS } from '../../src/tools/time'
 
 /** A polling period from `startHoursAgo` to `endHoursAgo` before `nowMs`. */
 export function buildPollingPeriod(nowMs, startHoursAgo, endHoursAgo) {

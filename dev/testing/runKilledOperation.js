@@ -4,10 +4,10 @@
 // It prints the name of each change, and "committed" after each write that resolved.
 import fs from 'node:fs'
 
-import { commitRestore, openLogbook } from '../../src/logbook/index.js'
-import { systemClock } from '../../src/tools/systemClock.js'
-import { createNodeDatabase } from '../node/createNodeDatabase.js'
-import { buildFlight, buildSighting, buildTrackPoint } from './logbookFixtures.js'
+import { commitRestore, openLogbook } from '../../src/logbook'
+import { systemClock } from '../../src/tools/systemClock'
+import { createNodeDatabase } from '../node/createNodeDatabase'
+import { buildFlight, buildSighting, buildTrackPoint } from './logbookFixtures'
 
 const { writeSync } = fs
 const printLine = (text) => writeSync(1, `${text}\n`)

@@ -1,4 +1,4 @@
-import { parseAircraftDocument } from '../../src/receivers/parseAircraftDocument'
+import { parseAircraftDocument } from '../../src/receivers'
 import { getDestination } from '../../src/tools/geo'
 
 export const HOME = { lat: 52, lon: 4, elevationFt: 0 }
@@ -11,11 +11,6 @@ export function getPosition(distanceNm, bearingDeg = 0) {
 /** A receiver row of an unremarkable airliner that is 20 nm north of `HOME`, flying north. */
 export function buildRow(overrides) {
   return { hex: '4840d6', alt_baro: 10000, gs: 300, track: 0, ...getPosition(20), ...overrides }
-}
-
-export function buildAlertRule(kind, overrides) {
-  const limits = { value: null, distanceNm: null, altFt: null }
-  return { id: kind, kind, ...limits, cooldownMin: 30, enabled: true, ...overrides }
 }
 
 export function parseRows(rows) {

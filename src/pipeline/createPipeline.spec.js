@@ -1,6 +1,7 @@
+import { buildStoredRule } from '../../dev/testing/alertFixtures'
 import { setUpPipelineHarness } from '../../dev/testing/createPipelineHarness'
 import { startFaultyReceiver } from '../../dev/testing/startFaultyReceiver'
-import { buildAlertRule, buildRow, getPosition } from '../../dev/testing/trafficFixtures'
+import { buildRow, getPosition } from '../../dev/testing/trafficFixtures'
 import { HOUR_MS } from '../tools/time'
 import { createPipeline } from '.'
 
@@ -26,7 +27,7 @@ async function startLogging() {
   const harness = await createHarness({
     createSubject: (options) => createPipeline({ ...options, fetch: server.fetch }),
     receivers: [receiver],
-    alertRules: [buildAlertRule('military')]
+    alertRules: [buildStoredRule('military')]
   })
 
   async function runForSeconds(seconds) {

@@ -18,7 +18,7 @@ describe('lookups', () => {
     return { reference, lookUpAirframes: jest.spyOn(reference, 'lookUpAirframes') }
   }
 
-  it('ask once for each new address, in one batch per document', async () => {
+  it('run once for each new address, in one batch per document', async () => {
     const { reference, lookUpAirframes } = spyOnLookups()
     const harness = await receiveRow({ reference })
     await harness.receive(['4840d6', '000001', '000002'].map((hex) => buildRow({ hex })))

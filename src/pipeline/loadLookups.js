@@ -2,7 +2,7 @@ import { listMissingLookups } from '../tracking'
 
 /**
  * Looks up the airframes and routes that `reports` need, in one batch each. A failed lookup yields
- * an empty map, so the aircraft is shown without it and the next document asks again.
+ * an empty map, so the aircraft is shown without it and the next document repeats the lookup.
  */
 export async function loadLookups(reference, tracker, reports) {
   const { hexes, callsigns } = listMissingLookups(tracker, reports)

@@ -1,22 +1,18 @@
 import fc from 'fast-check'
 
+import { buildStoredRule } from '../../dev/testing/alertFixtures'
 import {
   createPipelineHarness,
   setUpPipelineHarness
 } from '../../dev/testing/createPipelineHarness'
-import {
-  buildAlertRule,
-  buildReferenceStub,
-  buildRow,
-  getPosition
-} from '../../dev/testing/trafficFixtures'
+import { buildReferenceStub, buildRow, getPosition } from '../../dev/testing/trafficFixtures'
 import { HOUR_MS } from '../tools/time'
 
 const createHarness = setUpPipelineHarness()
 
 describe('a relaunch', () => {
   async function relaunchAfter(interrupt) {
-    const harness = await createHarness({ alertRules: [buildAlertRule('military')] })
+    const harness = await createHarness({ alertRules: [buildStoredRule('military')] })
     await harness.receive(buildRow({ dbFlags: 1 }))
     await harness.quit()
     await interrupt(harness)
@@ -54,17 +50,17 @@ describe('a relaunch', () => {
 })
 
 describe('restarts at any polls', () => {
-  const optionalValue = (...values) => fc.constantFrom(undefined, ...values)
+  const createOptionalArbitrary = (...values) => fc.constantFrom(undefined, ...values)
   const rowArbitrary = fc
     .record({
       hex: fc.constantFrom('4840d6', 'ae1460', '~2a0001'),
-      flight: optionalValue('KLM1', 'KLM2'),
-      t: optionalValue('F70'),
-      category: optionalValue('A3', 'A3', 'A3', 'C2'),
-      dbFlags: optionalValue(1),
-      squawk: optionalValue('1000', '7700'),
-      alt_baro: optionalValue('ground', 1500, 1800, 4000, 35000),
-      track: optionalValue(0, 15, 180),
+      flight: createOptionalArbitrary('KLM1', 'KLM2'),
+      t: createOptionalArbitrary('F70'),
+      category: createOptionalArbitrary('A3', 'A3', 'A3', 'C2'),
+      dbFlags: createOptionalArbitrary(1),
+      squawk: createOptionalArbitrary('1000', '7700'),
+      alt_baro: createOptionalArbitrary('ground', 1500, 1800, 4000, 35000),
+      track: createOptionalArbitrary(0, 15, 180),
       seen: fc.constantFrom(0, 0.4, 30),
       distanceNm: fc.constantFrom(1, 1.3, 4, 200, 201, 202)
     })
@@ -83,7 +79,7 @@ describe('restarts at any polls', () => {
   }))
   const options = {
     reference: buildReferenceStub({ routes: { KLM1: stops } }),
-    alertRules: [buildAlertRule('emergency', { cooldownMin: 1 })]
+    alertRules: [buildStoredRule('emergency', { cooldownMin: 1 })]
   }
 
   async function logPolls(polls) {

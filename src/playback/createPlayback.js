@@ -19,7 +19,10 @@ const SEEK_FRAME_DELAY_MS = 80
  */
 export function createPlayback({ logbook, clock, startMs }) {
   const listeners = new Set()
-  const windowCache = createWindowCache(logbook, () => state.status === 'loading' && advance())
+  const windowCache = createWindowCache(
+    logbook,
+    () => state.status === 'loading' && advancePlayback()
+  )
   let isOpen = false
   let timerId = null
   let advancedAtMs = 0
@@ -53,7 +56,7 @@ export function createPlayback({ logbook, clock, startMs }) {
   }
 
   /** Adds the time played since the last call, applies `changes` and publishes a frame. */
-  function advance(changes) {
+  function advancePlayback(changes) {
     if (!isOpen) return
     cancelTimer()
     const playedMs = (clock.getMonotonicMs() - advancedAtMs) * getTimeScale(state)
@@ -74,7 +77,7 @@ export function createPlayback({ logbook, clock, startMs }) {
     }
     if (timeScale > 0) {
       timerId = clock.setTimeout(
-        advance,
+        advancePlayback,
         Math.min(MAX_FRAME_INTERVAL_MS, MAX_PLAYED_STEP_MS / timeScale)
       )
     }
@@ -82,15 +85,15 @@ export function createPlayback({ logbook, clock, startMs }) {
   }
 
   /** Reads the logbook again, which extends the end to the present. */
-  function reload(changes) {
+  function reloadWindows(changes) {
     windowCache.clear()
-    advance({ ...changes, endMs: clock.getNowMs() })
+    advancePlayback({ ...changes, endMs: clock.getNowMs() })
   }
 
   function seek(timeMs) {
     advancedAtMs = clock.getMonotonicMs()
     if (!state.isDragging) cancelTimer()
-    timerId ??= clock.setTimeout(advance, SEEK_FRAME_DELAY_MS)
+    timerId ??= clock.setTimeout(advancePlayback, SEEK_FRAME_DELAY_MS)
     setState({ timeMs: Math.min(timeMs, state.endMs) })
   }
 
@@ -98,19 +101,22 @@ export function createPlayback({ logbook, clock, startMs }) {
     getState: () => state,
     subscribe,
     seek,
-    reload: () => reload(),
-    play: () => (state.timeMs < state.endMs ? advance : reload)({ isPlaying: true }),
-    pause: () => advance({ isPlaying: false }),
-    setSpeed: (speed) => advance({ speed }),
-    setDragging: (isDragging) => advance({ isDragging }),
+    reload: () => reloadWindows(),
+    play() {
+      if (state.timeMs < state.endMs) advancePlayback({ isPlaying: true })
+      else reloadWindows({ isPlaying: true })
+    },
+    pause: () => advancePlayback({ isPlaying: false }),
+    setSpeed: (speed) => advancePlayback({ speed }),
+    setDragging: (isDragging) => advancePlayback({ isDragging }),
 
     open() {
       isOpen = true
-      reload()
+      reloadWindows()
     },
 
     close() {
-      advance({ isPlaying: false })
+      advancePlayback({ isPlaying: false })
       isOpen = false
     },
 

@@ -88,7 +88,7 @@ export function createPollLoop({ fetch, clock, address, onDocument, onStatusChan
     }
   }
 
-  function stop() {
+  function stopPolling() {
     controller?.abort()
     controller = null
     clock.clearTimeout(pollTimerId)
@@ -102,16 +102,16 @@ export function createPollLoop({ fetch, clock, address, onDocument, onStatusChan
     /** Polls now and then every `intervalSec` seconds. No effect if it already does. */
     start(intervalSec) {
       if (controller && intervalSec === pollSec) return
-      stop()
+      stopPolling()
       pollSec = intervalSec
       controller = new AbortController()
       restartStaleTimer()
       runPoll(clock.getMonotonicMs())
     },
 
-    stop,
+    stop: stopPolling,
 
-    /** Forgets past failures, so that the next start does not begin offline. */
+    /** Resets the failure count, so that the next start does not begin offline. */
     clearFailures() {
       state = { ...state, lastError: null, failureCount: 0 }
     },

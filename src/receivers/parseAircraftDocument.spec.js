@@ -79,7 +79,7 @@ describe('isRepeatedDocument', () => {
     ['a new clock without new messages', buildDocument(1, 5), buildDocument(2, 5), false],
     ['documents without a counter', buildDocument(1, null), buildDocument(1, null), false],
     ['the first document', null, buildDocument(1, 5), false]
-  ])('judges %s', (_, previous, next, expected) => {
+  ])('classifies %s', (_, previous, next, expected) => {
     expect(isRepeatedDocument(previous, next)).toBe(expected)
   })
 })

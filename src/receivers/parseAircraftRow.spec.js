@@ -103,7 +103,7 @@ describe('parseAircraftRow', () => {
     expect(parseFields({ seen: 60.1 })).toBeNull()
   })
 
-  it('yields only null or a value of the right type, whatever the fields hold', () => {
+  it('yields only null or a value of the expected type, whatever the fields hold', () => {
     const numberKeys = 'lat lon alt_baro altitude gs track baro_rate rssi seen_pos dbFlags'
     const keys = `${numberKeys} flight r t category squawk validposition ground`.split(' ')
     const value = fc.oneof(fc.jsonValue(), fc.double(), fc.string())

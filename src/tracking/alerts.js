@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../tools/time'
 import { matchesIdentity, matchesMotion } from './alertRules'
 import { addRecord } from './pendingWrites'
 
-/** Appends to `alerts` one alert for each rule that matches and is not cooling down for the hex. */
+/** Appends to `alerts` one alert for each rule that matches and has no running cooldown for the hex. */
 export function collectAlerts(tracker, openFlight, observation, nowMs, alerts) {
   const { flight } = openFlight
   const { config, cooldowns } = tracker

@@ -1,8 +1,9 @@
+import { buildStoredRule } from '../../dev/testing/alertFixtures'
 import { createTrackerHarness } from '../../dev/testing/createTrackerHarness'
-import { buildAlertRule, buildRow, getPosition, HOME } from '../../dev/testing/trafficFixtures'
+import { buildRow, getPosition, HOME } from '../../dev/testing/trafficFixtures'
 import { configureTracker, matchesAlertRule } from '.'
 
-const MILITARY_RULE = buildAlertRule('military')
+const MILITARY_RULE = buildStoredRule('military')
 const MILITARY_ROW = buildRow({ dbFlags: 1 })
 const LOW_PASS_LIMITS = { altFt: 2000, distanceNm: 5 }
 const INBOUND = { gs: 360, track: 180 }
@@ -30,7 +31,7 @@ describe.each([
     { ...getPosition(6.1), ...INBOUND }
   ]
 ])('a rule of kind %s with %j', (kind, limits, matchingFields, otherFields) => {
-  const rule = buildAlertRule(kind, limits)
+  const rule = buildStoredRule(kind, limits)
   const receiveFields = (fields) => createHarness(rule).receive(buildRow(fields))
 
   it('fires for a matching aircraft', () => {
@@ -41,7 +42,7 @@ describe.each([
     expect(receiveFields(otherFields).alerts).toEqual([])
   })
 
-  it('gives the same answers for live aircraft', () => {
+  it('gives the same results for live aircraft', () => {
     const matchesFields = (fields) =>
       matchesAlertRule(rule, receiveFields(fields).getAircraft(), { home: HOME, nowMs: 0 })
     expect([matchingFields, otherFields].map(matchesFields)).toEqual([true, false])
@@ -54,7 +55,7 @@ describe.each([
 })
 
 describe('an alert', () => {
-  it('says what, where and how high', () => {
+  it('holds the identity, position and altitude', () => {
     const row = buildRow({ dbFlags: 1, flight: 'RCH418', t: 'C17', ...getPosition(4.2, 315) })
     expect(createHarness(MILITARY_RULE).receive(row).alerts).toMatchObject([
       {
@@ -72,7 +73,7 @@ describe('an alert', () => {
   })
 
   it('fires when the callsign arrives after the first message', () => {
-    const harness = createHarness(buildAlertRule('callsignPrefix', { value: 'RCH' }))
+    const harness = createHarness(buildStoredRule('callsignPrefix', { value: 'RCH' }))
     expect(harness.receiveSequence([buildRow(), buildRow({ flight: 'RCH1' })]).alerts).toHaveLength(
       1
     )
@@ -95,7 +96,7 @@ describe('an alert', () => {
   })
 
   it('does not fire for an implausible position', () => {
-    const harness = createHarness(buildAlertRule('withinDistance', { distanceNm: 2 }))
+    const harness = createHarness(buildStoredRule('withinDistance', { distanceNm: 2 }))
     expect(harness.receiveSequence([buildRow(), buildRow(getPosition(1))]).alerts).toEqual([])
   })
 })

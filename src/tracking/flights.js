@@ -22,7 +22,7 @@ function createResumeState() {
 }
 
 // The other members are caches, which are rebuilt after a restart.
-function wrapFlight(flight, resumeState, sightings) {
+function buildOpenFlight(flight, resumeState, sightings) {
   return {
     flight,
     resumeState,
@@ -60,7 +60,7 @@ export function createOpenFlight({ id, hex, seenAt, demo }) {
     state: 'open',
     demo
   }
-  return wrapFlight(flight, createResumeState(), {})
+  return buildOpenFlight(flight, createResumeState(), {})
 }
 
 /** The tracking state of a flight that the logbook holds as open. */
@@ -69,7 +69,7 @@ export function restoreOpenFlight({ resumeState, sightings, ...flight }, nowMs) 
   // A last message in the future means that the clock was set back while the app was closed.
   state.clockOffsetMs = Math.max(state.clockOffsetMs, flight.lastSeenAt - nowMs)
   const sightingsByKind = Object.fromEntries(sightings.map((sighting) => [sighting.kind, sighting]))
-  return wrapFlight(flight, state, sightingsByKind)
+  return buildOpenFlight(flight, state, sightingsByKind)
 }
 
 /** A copy for the logbook. Later messages replace nested values, except `plausibility`. */

@@ -44,11 +44,11 @@ describe('identity', () => {
     expect(harness.getFlight().callsign).toBe('KLM2')
   })
 
-  it('is military when the lookup says so', () => {
+  it('is military when the lookup flags it', () => {
     expect(getFlightAfter([{}], { military: true }).military).toBe(true)
   })
 
-  it('stays military after one receiver has said so', () => {
+  it('stays military after one receiver has flagged it', () => {
     expect(getFlightAfter([{ dbFlags: 1 }, { flight: 'RCH1' }]).military).toBe(true)
   })
 

@@ -1,14 +1,9 @@
-import { createTrackerHarness } from '../../dev/testing/createTrackerHarness'
-import { buildRow, getPosition } from '../../dev/testing/trafficFixtures'
+import { createTrackerHarness, receiveDistances } from '../../dev/testing/createTrackerHarness'
+import { buildRow } from '../../dev/testing/trafficFixtures'
 
 function receiveAltitudes(altitudesFt, overrides) {
   const rows = altitudesFt.map((alt_baro) => buildRow({ alt_baro, ...overrides }))
   return createTrackerHarness().receiveSequence(rows)
-}
-
-function receiveDistances(distancesNm, intervalSec) {
-  const rows = distancesNm.map((distanceNm) => buildRow(getPosition(distanceNm)))
-  return createTrackerHarness().receiveSequence(rows, intervalSec)
 }
 
 describe('altitude', () => {
@@ -17,11 +12,11 @@ describe('altitude', () => {
     ['a first value above the ceiling', [60025], null],
     ['a climb of 650 ft in 1 s', [3000, 3650], 3650],
     ['a climb of 675 ft in 1 s', [3000, 3675], 3000],
-    ['a spike between two good values', [3150, 10000, 3175], 3175],
+    ['a spike between two plausible values', [3150, 10000, 3175], 3175],
     ['a spike that is repeated', [5000, ...Array(8).fill(33650)], 5000],
     ['a jump after a value that was repeated for 30 s', [...Array(31).fill(3000), 8000], 8000],
     ['a jump beyond the 70 s credited for repetition', [...Array(200).fill(3000), 16000], 3000]
-  ])('judges %s', (_, altitudesFt, expectedMaxFt) => {
+  ])('evaluates %s', (_, altitudesFt, expectedMaxFt) => {
     expect(receiveAltitudes(altitudesFt).getFlight().maxAltFt).toBe(expectedMaxFt)
   })
 
@@ -41,9 +36,9 @@ describe('position', () => {
     ['a move at just over 1 nm + 1,500 kt', [20, 25.3], 20],
     ['two distinct far positions', [20, 300, 301], 20],
     ['one far position that is repeated', [20, 300, 300, 300], 20],
-    ['three far positions with a good one between', [20, 300, 301, 21, 302], 21],
+    ['three far positions with a plausible one between', [20, 300, 301, 21, 302], 21],
     ['three distinct far positions in a row', [20, 300, 301, 302], 302]
-  ])('judges %s', (_, distancesNm, expectedMaxNm) => {
+  ])('evaluates %s', (_, distancesNm, expectedMaxNm) => {
     expect(receiveDistances(distancesNm, 10).getFlight().maxDistNm).toBeCloseTo(expectedMaxNm)
   })
 

@@ -1,13 +1,8 @@
-import { createTrackerHarness } from '../../dev/testing/createTrackerHarness'
+import { createTrackerHarness, receiveDistances } from '../../dev/testing/createTrackerHarness'
 import { buildRow, getPosition } from '../../dev/testing/trafficFixtures'
 import { listRecentPasses } from '.'
 
 const listPasses = ({ tracker, nowMs }) => listRecentPasses(tracker, nowMs)
-
-function receiveDistances(distancesNm, intervalSec) {
-  const rows = distancesNm.map((distanceNm) => buildRow(getPosition(distanceNm)))
-  return createTrackerHarness().receiveSequence(rows, intervalSec)
-}
 
 describe('listRecentPasses', () => {
   it('lists the nearest aircraft first', () => {

@@ -25,7 +25,7 @@ describe('low pass', () => {
     ['on the ground', buildPass(0, 'ground'), 0],
     ['without a position', { lat: null, alt_baro: 500 }, 0],
     ['without an altitude', buildPass(1, null), 0]
-  ])('judges an aircraft %s', (_, overrides, expectedCount) => {
+  ])('is evaluated for an aircraft %s', (_, overrides, expectedCount) => {
     expect(listSightingsAfter([overrides])).toHaveLength(expectedCount)
   })
 

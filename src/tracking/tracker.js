@@ -89,7 +89,7 @@ export function applyClockStep(tracker, stepMs) {
   endPollingPeriod(tracker)
 }
 
-/** Forgets a deleted flight. If its aircraft is heard again, that opens a new flight. */
+/** Removes a deleted flight from the tracker. If its aircraft is heard again, that opens a new flight. */
 export function discardFlight(tracker, flightId) {
   const { openFlights, contacts, pendingWrites } = tracker
   const openFlight = [...openFlights.values(), ...pendingWrites.flights.keys()].find(

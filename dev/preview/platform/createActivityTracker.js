@@ -1,4 +1,4 @@
-function delay(durationMs) {
+function waitForDelay(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs))
 }
 
@@ -9,7 +9,7 @@ export function createActivityTracker() {
   async function waitForPendingPromises() {
     do {
       await Promise.allSettled(pendingPromises)
-      await delay(0)
+      await waitForDelay(0)
     } while (pendingPromises.size > 0)
   }
 
@@ -23,6 +23,6 @@ export function createActivityTracker() {
       }
     },
 
-    waitUntilIdle: (timeoutMs) => Promise.race([waitForPendingPromises(), delay(timeoutMs)])
+    waitUntilIdle: (timeoutMs) => Promise.race([waitForPendingPromises(), waitForDelay(timeoutMs)])
   }
 }

@@ -92,7 +92,7 @@ describe('the whole history', () => {
 describe('in a real logbook', () => {
   const installation = setUpLogbook()
 
-  async function writeFor(durationMs) {
+  async function writeHistoryForMs(durationMs) {
     const history = await startHistory(installation)
     await installation.clock.advance(durationMs)
     await history.cancel()
@@ -104,26 +104,26 @@ describe('in a real logbook', () => {
   }
 
   it('writes nothing before the map has had time to appear', async () => {
-    await writeFor(400)
+    await writeHistoryForMs(400)
     expect(await listFlights()).toEqual([])
   })
 
   it('stops when cancelled', async () => {
-    await writeFor(500)
+    await writeHistoryForMs(500)
     await installation.clock.advance(MINUTE_MS)
     expect((await listFlights()).length).toBe(10)
   })
 
   it('continues after a restart without repeating a flight', async () => {
-    await writeFor(500)
+    await writeHistoryForMs(500)
     await installation.clock.advance(HOUR_MS)
-    await writeFor(500)
+    await writeHistoryForMs(500)
     const keys = (await listFlights()).map(({ hex, firstSeenAt }) => `${hex} ${firstSeenAt}`)
     expect(new Set(keys).size).toBe(20)
   })
 
   it('stores a track with each flight', async () => {
-    await writeFor(500)
+    await writeHistoryForMs(500)
     const [flight] = await listFlights()
     expect((await installation.logbook.getTrack(flight.id)).length).toBeGreaterThan(10)
   })
@@ -131,6 +131,6 @@ describe('in a real logbook', () => {
   it('reports a failed write as a value', async () => {
     const error = new Error('database or disk is full')
     jest.spyOn(installation.logbook, 'write').mockRejectedValue(error)
-    expect(await writeFor(500)).toEqual({ kind: 'writeFailed', error })
+    expect(await writeHistoryForMs(500)).toEqual({ kind: 'writeFailed', error })
   })
 })
