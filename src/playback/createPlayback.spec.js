@@ -90,3 +90,17 @@ it('reports a failed query until a reload succeeds', async () => {
   await context.clock.advance(0)
   expect([statusBeforeReload, playback.getState().status]).toEqual(['failed', 'loaded'])
 })
+
+it.each([
+  [-1, false],
+  [0, true],
+  [120, true],
+  [121, false]
+])('%i s after the start of a 120 s emergency, isEmergency is %s', async (offsetSec, expected) => {
+  const emergency = { at: START_MS, value: 7700, detail: 120 }
+  await writeHistory(NOW_MS, [{ ageMin: 61, hasTrack: true, sightings: { emergency } }])(
+    context.logbook
+  )
+  const playback = await openPlayback({ startMs: START_MS + offsetSec * SECOND_MS })
+  expect(playback.trafficSource.getAircraft()[0].isEmergency).toBe(expected)
+})

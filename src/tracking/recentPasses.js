@@ -37,5 +37,5 @@ function findPass({ flight, passes, resumeState }, nowMs) {
   )
   const { id: flightId, hex, callsign, registration, typeCode, operator, silhouette } = flight
   const identity = { hex, flightId, callsign, registration, typeCode, operator, silhouette }
-  return { ...identity, at, distanceNm, bearingDeg, altFt }
+  return { ...identity, firstSeenAt: flight.firstSeenAt, at, distanceNm, bearingDeg, altFt }
 }

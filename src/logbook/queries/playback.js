@@ -2,6 +2,7 @@ import { HOUR_MS, SECOND_MS } from '../../tools/time.js'
 import { getFirstFlightId } from '../storage/flightIds.js'
 import { parseFlightRow } from '../storage/flightRows.js'
 import { listPollingPeriods } from '../storage/pollingPeriods.js'
+import { loadSightings } from '../storage/sightings.js'
 import { loadTracks } from '../storage/tracks.js'
 
 // Equals the condition of the index longFlightByEnd. A shorter flight is found by its id.
@@ -11,7 +12,7 @@ const LONG_FLIGHT_MS = 2 * HOUR_MS
  * The traffic of a time window.
  *
  * @returns {Promise<{ flights: object[], pollingPeriods: { startAt, endAt }[] }>} The Flights that
- *   overlap the window, oldest first, each with its whole `track` (TrackPoint[], possibly empty).
+ *   overlap the window, oldest first, each with its `sightings` and its whole `track`.
  */
 export async function getPlaybackWindow(connection, { fromMs, toMs }) {
   const rows = await connection.query(
@@ -25,8 +26,13 @@ export async function getPlaybackWindow(connection, { fromMs, toMs }) {
   )
   const flightIds = rows.map((row) => row.id)
   const tracks = await loadTracks(connection, flightIds)
+  const sightings = await loadSightings(connection, flightIds)
   return {
-    flights: rows.map((row) => ({ ...parseFlightRow(row), track: tracks.get(row.id) ?? [] })),
+    flights: rows.map((row) => ({
+      ...parseFlightRow(row),
+      sightings: sightings.get(row.id) ?? [],
+      track: tracks.get(row.id) ?? []
+    })),
     pollingPeriods: await listPollingPeriods(connection, { fromMs, toMs })
   }
 }

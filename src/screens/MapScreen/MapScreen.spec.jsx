@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { listMapAircraft, tapMap } from '../../../dev/testing/mapMessages'
 import { renderAppWithTraffic } from '../../../dev/testing/renderAppWithTraffic'
-import { pressByRole } from '../../../dev/testing/screenActions'
+import { pressButtons, pressByRole } from '../../../dev/testing/screenActions'
 import { TEST_HOME } from '../../../dev/testing/storedState'
 import { getDestination } from '../../tools/geo'
 import { MINUTE_MS, SECOND_MS } from '../../tools/time'
@@ -127,6 +127,13 @@ describe('map traffic', () => {
     await pressByRole(app, 'button', 'What was that?')
 
     expect(screen.getByText('F70 · 8,500 ft · 5 min ago')).toBeOnTheScreen()
+  })
+
+  it('starts the playback of a recent pass no earlier than its flight', async () => {
+    const app = await renderAppWithTraffic({ aircraftLists: [[KLM]] })
+    await app.advanceClock(10 * SECOND_MS, 2 * SECOND_MS)
+    await pressButtons(app, 'What was that?', 'KLM1234')
+    expect(screen.getByRole('button', { name: 'Open the flight of KLM1234' })).toBeOnTheScreen()
   })
 })
 

@@ -7,8 +7,8 @@ import { SECOND_MS } from '../../tools/time'
 
 const FLIGHT = { callsign: 'ASA118', hex: 'a6a5d3', ageMin: 20, hasTrack: true }
 
-async function renderPlayback() {
-  const app = await renderAppWithHistory('Logbook', [FLIGHT])
+async function renderPlayback(overrides) {
+  const app = await renderAppWithHistory('Logbook', [{ ...FLIGHT, ...overrides }])
   await pressByRole(app, 'button', 'Playback')
   await app.advanceClock(1)
   return app
@@ -41,4 +41,9 @@ it('pauses when the app goes to the background', async () => {
   await app.setDevice({ isActive: false })
   await app.setDevice({ isActive: true })
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen()
+})
+
+it('highlights an emergency with its squawk', async () => {
+  const app = await renderPlayback({ sightings: { emergency: { value: 7600, detail: 60 } } })
+  expect(listMapAircraft(app)).toMatchObject([{ isEmergency: true, squawk: '7600' }])
 })

@@ -5,14 +5,13 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { joinParts, useFormatters } from '../../../i18n'
+import { getPlaybackStartMs } from '../../../playback'
 import { useServices } from '../../../session'
 import { selectHome } from '../../../store/settings'
-import { SECOND_MS } from '../../../tools/time'
 import { AppButton, AppDialog, useNowMs } from '../../../ui'
 import { NearbyAircraftRow } from './NearbyAircraftRow'
 
 const MAX_PASS_COUNT = 6
-const PLAYBACK_LEAD_MS = 30 * SECOND_MS
 
 /** "What was that?": the nearest passes of the last ten minutes, each of which opens in playback. */
 export function RecentPassesDialog({ onDismiss }) {
@@ -60,7 +59,7 @@ export function RecentPassesDialog({ onDismiss }) {
               formatAge(nowMs - pass.at)
             )}
             onPress={() =>
-              openScreen('Playback', { atMs: pass.at - PLAYBACK_LEAD_MS, hex: pass.hex })
+              openScreen('Playback', { atMs: getPlaybackStartMs(pass, pass.at), hex: pass.hex })
             }
           />
         ))}
