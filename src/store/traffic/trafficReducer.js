@@ -27,6 +27,14 @@ function getLastKnownAircraft({ aircraft, lastKnownAircraftByReceiverId }, statu
   )
 }
 
+/** `selectedHex`, or null when the receiver with `receiverId` does not hear that aircraft. */
+function filterSelection({ aircraft, selectedHex }, receiverId) {
+  const isIncluded =
+    receiverId === null ||
+    aircraft.some(({ hex, heardBy }) => hex === selectedHex && heardBy.includes(receiverId))
+  return isIncluded ? selectedHex : null
+}
+
 /** A plain reducer, because immer would walk and freeze every aircraft of every snapshot. */
 export function trafficReducer(state = INITIAL_STATE, { type, payload }) {
   switch (type) {
@@ -39,7 +47,7 @@ export function trafficReducer(state = INITIAL_STATE, { type, payload }) {
         lastKnownAircraftByReceiverId: getLastKnownAircraft(state, payload)
       }
     case setReceiverFilter.type:
-      return { ...state, receiverFilterId: payload }
+      return { ...state, receiverFilterId: payload, selectedHex: filterSelection(state, payload) }
     case setSelectedHex.type:
       return { ...state, selectedHex: payload }
     case setFullScreen.type:

@@ -86,6 +86,19 @@ describe('aircraft sheet', () => {
     expect(screen.getByRole('button', { name: 'Watching' })).toBeOnTheScreen()
   })
 
+  it.each([
+    ['Rooftop', 1],
+    ['Garage', 0]
+  ])(
+    'with the filter on %s, %i sheets of a Rooftop aircraft stay open',
+    async (name, expectedCount) => {
+      const app = await openSheet({ aircraftLists: [[KLM], []], device: { size: 'tablet' } })
+      await pressByRole(app, 'button', /^Receiver filter/)
+      await pressByRole(app, 'radio', name)
+      expect(screen.queryAllByLabelText('Aircraft details')).toHaveLength(expectedCount)
+    }
+  )
+
   it("closes on Android's back button", async () => {
     jest.replaceProperty(Platform, 'OS', 'android')
     const addListener = jest.spyOn(BackHandler, 'addEventListener')
