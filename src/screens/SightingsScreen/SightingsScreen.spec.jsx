@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { renderAppWithHistory, scrollFeedTo } from '../../../dev/testing/renderAppWithHistory'
-import { pressByRole } from '../../../dev/testing/screenActions'
+import { pressButtons, pressByRole } from '../../../dev/testing/screenActions'
 import { SECOND_MS } from '../../tools/time'
 
 const LOW_PASS = { callsign: 'DAL543', sightings: { lowPass: { value: 1400, detail: 1.9 } } }
@@ -82,12 +82,36 @@ it('opens playback from the tile of a card', async () => {
   expect(getCard('Open the flight of DAL543')).toBeOnTheScreen()
 })
 
-it('updates the count of an expanded group after a member is deleted', async () => {
-  const app = await renderFeed(NEW_AIRFRAMES)
-  await pressByRole(app, 'button', '3 new airframes')
-  await pressByRole(app, 'button', 'N3AA')
-  await pressByRole(app, 'button', 'Delete flight')
-  await pressByRole(app, 'button', 'Delete')
-  await app.advanceClock(1)
-  expect(screen.getByText('2 new airframes')).toBeOnTheScreen()
+describe('deleting a member of an expanded group', () => {
+  async function deleteMember(entries, registration) {
+    const app = await renderFeed(entries)
+    await pressButtons(app, /^\d new airframes?$/)
+    fireEvent.press(screen.getAllByRole('button', { name: registration }).at(-1))
+    await app.advanceClock(1)
+    await pressButtons(app, 'Delete flight', 'Delete')
+    await app.advanceClock(1)
+    return app
+  }
+
+  it('updates the count and the names of the group', async () => {
+    await deleteMember(NEW_AIRFRAMES, 'N1AA')
+    expect(getCard('2 new airframes')).toHaveTextContent(/N2AA, N3AA[^ ]*$/)
+  })
+
+  it('keeps the update when the group is collapsed in a scrolled feed', async () => {
+    const app = await deleteMember(NEW_AIRFRAMES, 'N1AA')
+    await scrollFeedTo(app, 50)
+    await pressButtons(app, '2 new airframes')
+    expect(getCard('2 new airframes')).toHaveTextContent(/N2AA, N3AA[^ ]*$/)
+  })
+
+  it('removes the group with its last member', async () => {
+    await deleteMember([NEW_AIRFRAMES[0], LOW_PASS], 'N1AA')
+    expect(screen.queryByText(/new airframe/)).toBeNull()
+  })
+
+  it('shows new sightings in a feed that became empty', async () => {
+    await serveEmergency(await deleteMember([NEW_AIRFRAMES[0]], 'N1AA'))
+    expect(getCard('KLM1234')).toBeOnTheScreen()
+  })
 })

@@ -6,15 +6,34 @@ import { useServices } from '../../session'
 import { showToast } from '../../store/status'
 import { applyFlightUpdates } from '../components/FlightFeed/feedItems'
 
-/** The group, its loaded members, and an item of type `more` while members remain. */
-function expandGroup(group, page, flightsById) {
+/**
+ * The items of `group`: its card without the members that were deleted since the feed froze, then,
+ * while it `isExpanded`, its members and an item of type `more` if there is a next page.
+ */
+function buildGroupItems(group, { page, loadedIds, isExpanded }, flightsById) {
   const members = applyFlightUpdates(page.cards, flightsById)
-  const flightCount = group.flightCount - (page.cards.length - members.length)
+  const deletedCount = [...loadedIds].filter((id) => flightsById.get(id) === null).length
+  const flightCount = group.flightCount - deletedCount
+  if (flightCount <= 0) return []
+
+  const sampleFlights =
+    deletedCount === 0
+      ? group.sampleFlights
+      : members.slice(0, group.sampleFlights.length).map(({ flight }) => flight)
+  const card = { ...group, flightCount, sampleFlights, isExpanded }
+  if (!isExpanded) return [card]
   return [
-    { ...group, flightCount, isExpanded: true },
-    ...members.map((card) => ({ ...card, type: 'member', key: `member-${card.key}` })),
+    card,
+    ...members.map((member) => ({ ...member, type: 'member', key: `member-${member.key}` })),
     ...(page.nextCursor ? [{ ...group, type: 'more', key: `more-${group.key}`, page }] : [])
   ]
+}
+
+/** The state of a group after `page` was loaded. `loadedIds` also holds those of earlier loads. */
+function expandGroup(groupState, page) {
+  const flightIds = page.cards.map(({ flight }) => flight.id)
+  const loadedIds = new Set([...(groupState?.loadedIds ?? []), ...flightIds])
+  return { page, loadedIds, isExpanded: true }
 }
 
 /** The members of the expanded new-airframe groups, by day. `buildItems` is for `FlightFeed`. */
@@ -22,7 +41,7 @@ export function useExpandedGroups() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { logbook } = useServices()
-  const [pagesByDay, setPagesByDay] = useState({})
+  const [statesByDay, setStatesByDay] = useState({})
 
   /** Expands a group, or appends to its loaded `page`. */
   const loadMembers = useCallback(
@@ -33,7 +52,10 @@ export function useExpandedGroups() {
           cursor: page?.nextCursor
         })
         const nextPage = { cards: [...(page?.cards ?? []), ...cards], nextCursor }
-        setPagesByDay((pages) => ({ ...pages, [dayStartMs]: nextPage }))
+        setStatesByDay((states) => ({
+          ...states,
+          [dayStartMs]: expandGroup(states[dayStartMs], nextPage)
+        }))
       } catch {
         dispatch(showToast({ message: t('history.queryError.title') }))
       }
@@ -42,24 +64,30 @@ export function useExpandedGroups() {
   )
 
   const collapseGroup = useCallback(
-    ({ dayStartMs }) => setPagesByDay((pages) => ({ ...pages, [dayStartMs]: null })),
+    ({ dayStartMs }) =>
+      setStatesByDay((states) => ({
+        ...states,
+        [dayStartMs]: { ...states[dayStartMs], isExpanded: false }
+      })),
     []
   )
 
   const buildItems = useCallback(
     (cards, flightsById) =>
       applyFlightUpdates(cards, flightsById).flatMap((card) => {
-        const page = pagesByDay[card.dayStartMs]
-        return page ? expandGroup(card, page, flightsById) : card
+        const groupState = statesByDay[card.dayStartMs]
+        return groupState ? buildGroupItems(card, groupState, flightsById) : card
       }),
-    [pagesByDay]
+    [statesByDay]
   )
 
+  const collapseAll = useCallback(() => setStatesByDay({}), [])
+
   return {
-    hasExpandedGroup: Object.values(pagesByDay).some(Boolean),
+    hasExpandedGroup: Object.values(statesByDay).some(({ isExpanded }) => isExpanded),
     buildItems,
     loadMembers,
     collapseGroup,
-    collapseAll: () => setPagesByDay({})
+    collapseAll
   }
 }

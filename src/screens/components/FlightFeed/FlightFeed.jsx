@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -38,7 +37,6 @@ export function FlightFeed({
   isPinned = false,
   onUnpin
 }) {
-  const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const listRef = useRef(null)
   const [isScrolled, setIsScrolled] = useState(false)
@@ -60,17 +58,23 @@ export function FlightFeed({
   }, [])
   useEffect(scrollToTop, [scrollToTop, loadPage])
 
+  const showNewItems = useCallback(() => {
+    scrollToTop()
+    onUnpin?.()
+  }, [scrollToTop, onUnpin])
+
+  // Deletions can empty a frozen feed, which then has no list to scroll and no button.
+  const isEmpty = rows.length === 0
+  useEffect(() => {
+    if (isEmpty && isFrozen) showNewItems()
+  }, [isEmpty, isFrozen, showNewItems])
+
   function handleScroll({ nativeEvent }) {
     setIsScrolled(nativeEvent.contentOffset.y > TOP_MAX_OFFSET)
     if (isFrozen) reloadWhenIdle()
   }
 
-  function showNewItems() {
-    scrollToTop()
-    onUnpin?.()
-  }
-
-  if (rows.length === 0) {
+  if (isEmpty) {
     if (query.error) return <LogbookQueryError onRetry={query.reload} />
     if (!query.isLoading) return emptyState
     return <FeedSpinner style={commonStyles.fill} />
