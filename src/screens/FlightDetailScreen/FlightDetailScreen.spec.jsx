@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { renderFlightDetail } from '../../../dev/testing/renderAppWithHistory'
 import { pressByRole } from '../../../dev/testing/screenActions'
@@ -48,6 +48,16 @@ it('opens another flight of the airframe', async () => {
   const app = await renderFlightDetail([FLIGHT, EARLIER_FLIGHT])
   await pressByRole(app, 'button', 'ASA900')
   expect(screen.getByRole('heading', { name: 'ASA900' })).toBeOnTheScreen()
+})
+
+it('opens another flight once after a double press', async () => {
+  const app = await renderFlightDetail([FLIGHT, EARLIER_FLIGHT])
+  const row = screen.getByRole('button', { name: 'ASA900' })
+  // Both presses arrive before the next render.
+  act(() => [row, row].forEach((element) => fireEvent.press(element)))
+  await app.advanceClock(1)
+  await pressByRole(app, 'button', 'Back')
+  expect(screen.getByRole('heading', { name: 'ASA118' })).toBeOnTheScreen()
 })
 
 it('shows all flights of the airframe in the Logbook, as a removable filter', async () => {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { renderSettingsScreen } from '../../../dev/testing/renderSettingsScreen'
 import {
@@ -96,6 +96,17 @@ describe('CSV export', () => {
     await waitForProgressEnd()
 
     expect(readFileSync(app.sharedFiles[0].path, 'utf8').trim().split('\r\n')).toHaveLength(3)
+  })
+
+  test('starts one export after a double press', async () => {
+    const app = await renderSettingsScreen({ flightAgesDays: [1] })
+    const createTextFile = jest.spyOn(app.platform.files, 'createTextFile')
+    const exportRow = screen.getByRole('button', { name: /^Export as CSV/ })
+    fireEvent.press(exportRow)
+    fireEvent.press(exportRow)
+    await app.advanceClock(1)
+    await waitForProgressEnd()
+    expect(createTextFile).toHaveBeenCalledTimes(1)
   })
 
   test('shares nothing after Cancel', async () => {

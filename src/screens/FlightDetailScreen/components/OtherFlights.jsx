@@ -11,6 +11,11 @@ export function OtherFlights({ hex, flights }) {
   const navigation = useNavigation()
   const { formatDayAndTime, formatWithUnit } = useFormatters()
 
+  // `push` would add one screen for each press of a double press.
+  function openFlight(flightId) {
+    if (navigation.isFocused()) navigation.push('FlightDetail', { flightId })
+  }
+
   return (
     <>
       <SectionHeader title={t('history.flight.otherFlights')} />
@@ -38,7 +43,7 @@ export function OtherFlights({ hex, flights }) {
                   }),
                 flight.minDistNm !== null && formatWithUnit('distance', flight.minDistNm)
               )}
-              onPress={() => navigation.push('FlightDetail', { flightId: flight.id })}
+              onPress={() => openFlight(flight.id)}
             />
           ))}
           <ListRow
