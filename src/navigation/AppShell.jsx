@@ -7,10 +7,12 @@ import { selectSettings } from '../store/settings'
 import { selectIsFullScreen } from '../store/traffic'
 import { navigationTheme } from '../styles/themes'
 import { BannerFrame } from './components/BannerFrame'
+import { DemoExitDialog } from './components/DemoExitDialog'
 import { LogbookProblemDialog } from './components/LogbookProblemDialog'
 import { ToastHost } from './components/ToastHost'
 import { RootStack } from './RootStack'
 import { useAlertNavigation } from './useAlertNavigation'
+import { useRecordScreenRemoval } from './useRecordScreenRemoval'
 
 /** The only caller of `setKeepAwake`, because the native module does not count references. */
 function useDisplayMode() {
@@ -30,6 +32,7 @@ function useDisplayMode() {
 /** The navigator and everything that shows over or above every screen. */
 export function AppShell() {
   const navigationRef = useNavigationContainerRef()
+  useRecordScreenRemoval(navigationRef)
   useAlertNavigation(navigationRef)
   useDisplayMode()
   return (
@@ -40,6 +43,7 @@ export function AppShell() {
         </NavigationContainer>
       </BannerFrame>
       <LogbookProblemDialog />
+      <DemoExitDialog />
       <ToastHost />
     </>
   )

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { THREE_AIRCRAFT } from '../../dev/mockReceiver/threeAircraft'
 import { buildStoredRule, MILITARY_ROW } from '../../dev/testing/alertFixtures'
@@ -89,16 +89,42 @@ test('a summary opens the recent alerts', async () => {
   expect(screen.getAllByText('Near Home')).toHaveLength(4)
 })
 
-test('a real alert pressed in demo mode opens after leaving the demo', async () => {
-  const app = await renderWithNotification()
-  await pressButtons(app, 'Settings')
-  await pressByRole(app, 'switch', /^Demo mode/)
-  await app.pressNotification(1)
+describe('a real alert pressed in demo mode', () => {
+  async function renderDemo() {
+    const app = await renderWithNotification()
+    await pressButtons(app, 'Settings')
+    await pressByRole(app, 'switch', /^Demo mode/)
+    return app
+  }
 
-  await pressButtons(app, 'Leave demo')
-  await app.advanceClock(2 * SECOND_MS)
+  async function leaveDemo(app) {
+    await app.pressNotification(1)
+    await pressButtons(app, 'Leave demo')
+  }
 
-  expect(querySheet()).toHaveTextContent(/RCH418/)
+  test('opens after leaving the demo', async () => {
+    const app = await renderDemo()
+    await leaveDemo(app)
+    await pressButtons(app, 'Keep')
+    await app.advanceClock(2 * SECOND_MS)
+    expect(querySheet()).toHaveTextContent(/RCH418/)
+  })
+
+  test('offers to delete the demo records', async () => {
+    await leaveDemo(await renderDemo())
+    expect(screen.getByText('Delete the demo records?')).toBeOnTheScreen()
+  })
+
+  test('closes the playback of demo traffic', async () => {
+    const app = await renderDemo()
+    app.receivers[0].setBehavior({ aircraft: [] })
+    await app.advanceClock(2 * SECOND_MS)
+    await pressButtons(app, 'Back', 'What was that?')
+    fireEvent.press(screen.getAllByRole('button', { name: / nm$/ })[0])
+    expect(screen.getByText('Not live')).toBeOnTheScreen()
+    await leaveDemo(app)
+    expect(screen.queryByText('Not live', { includeHiddenElements: true })).toBeNull()
+  })
 })
 
 test('a notification asks before it discards an edited form', async () => {

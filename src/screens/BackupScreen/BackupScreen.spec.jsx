@@ -115,7 +115,7 @@ test('a real backup restored in demo mode ends the demo and holds only its own f
   const app = await chooseFile(await createBackupFile(), { demo: true })
 
   await confirmRestore(app)
-
+  await pressButtons(app, 'Keep')
   expect(screen.queryByText('DEMO')).toBeNull()
   expect(screen.getByText(/^1 flight · /)).toBeOnTheScreen()
 })

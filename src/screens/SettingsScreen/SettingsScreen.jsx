@@ -15,7 +15,6 @@ import {
   StackHeader,
   SwitchRow
 } from '../../ui'
-import { DemoRow } from './components/DemoRow'
 import { DisclaimerRow } from './components/DisclaimerRow'
 import { ExportRow } from './components/ExportRow'
 import { RetentionRow } from './components/RetentionRow'
@@ -38,7 +37,7 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch()
   const { appVersion } = usePlatform()
   const { formatPosition } = useFormatters()
-  const { home, keepsScreenAwake, usesSplitLayout } = useSelector(selectSettings)
+  const { demo, home, keepsScreenAwake, usesSplitLayout } = useSelector(selectSettings)
   const receivers = useSelector(selectStoredReceivers)
 
   return (
@@ -93,7 +92,13 @@ export function SettingsScreen({ navigation }) {
           />
         </Section>
         <Section name="app">
-          <DemoRow />
+          <SwitchRow
+            icon="play-circle-outline"
+            title={t('settings.demo.title')}
+            description={t('settings.demo.description')}
+            isOn={demo}
+            onChange={(isOn) => dispatch(updateSettings({ demo: isOn }))}
+          />
           <DisclaimerRow />
           <ListRow
             icon="information-outline"
