@@ -8,7 +8,7 @@ import { createTestPlatform } from '../dev/testing/createTestPlatform'
 import { listMapAircraft } from '../dev/testing/mapMessages'
 import { renderApp } from '../dev/testing/renderApp'
 import { renderAppWithTraffic } from '../dev/testing/renderAppWithTraffic'
-import { pressByRole } from '../dev/testing/screenActions'
+import { pressByRole, readStoredSlice } from '../dev/testing/screenActions'
 import { buildState } from '../dev/testing/storedState'
 import { SECOND_MS } from './tools/time'
 
@@ -112,5 +112,36 @@ describe('storage problems', () => {
 
     const archiveName = readdirSync(app.databaseDirectory).find((name) => /\d/.test(name))
     expect(readFileSync(path.join(app.databaseDirectory, archiveName), 'utf8')).toBe(FOREIGN_TEXT)
+  })
+})
+
+describe('unreadable bundled lookup', () => {
+  /** Rejects the queries of the lookup whose SQL matches `failingPattern`. */
+  async function renderWithFailingLookup(failingPattern, { hasState = true } = {}) {
+    const testPlatform = createTestPlatform()
+    const { database } = testPlatform.platform
+    const connection = await database.openReference()
+    jest.spyOn(database, 'openReference').mockResolvedValue({
+      ...connection,
+      query: (sql, params) =>
+        failingPattern.test(sql)
+          ? Promise.reject(new Error('database disk image is malformed'))
+          : connection.query(sql, params)
+    })
+    const roof = testPlatform.startReceiver({ aircraft: THREE_AIRCRAFT })
+    const state = hasState ? buildState({ receivers: [roof] }) : undefined
+    const app = await renderApp({ testPlatform, state })
+    await app.advanceClock(2 * SECOND_MS)
+    return app
+  }
+
+  it('shows live traffic', async () => {
+    expect(listMapAircraft(await renderWithFailingLookup(/./))).toHaveLength(3)
+  })
+
+  it('sets Home by location, without an elevation', async () => {
+    const app = await renderWithFailingLookup(/airports/, { hasState: false })
+    await pressByRole(app, 'button', 'Locate me')
+    expect((await readStoredSlice(app, 'settings')).home).toMatchObject({ elevationFt: null })
   })
 })

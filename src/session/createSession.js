@@ -17,9 +17,10 @@ function selectMode(state) {
 }
 
 async function loadReference(database) {
-  // Without the bundled file the app still tracks and logs, with fewer registrations and types.
+  // Without a readable bundled file the app still tracks and logs, with fewer registrations.
   const connection = await database.openReference().catch(() => null)
-  return { reference: await openReference(connection), connection }
+  const reference = await openReference(connection).catch(() => openReference(null))
+  return { reference, connection }
 }
 
 /** Owns the pipeline and the logbook of the current mode, and keeps them in step with the store. */

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react'
+import { useCallback } from 'react'
 
 import { joinParts } from '../../i18n'
-import { useServices } from '../../session'
+import { useReferenceQuery } from '../../ui'
 
 const ADDRESS_PATTERN = /^[0-9a-f]{6}$/i
 
@@ -10,18 +10,17 @@ const ADDRESS_PATTERN = /^[0-9a-f]{6}$/i
  * loads, and when `text` is not an address.
  */
 export function useAirframe(text) {
-  const { reference } = useServices()
-  const [airframe, setAirframe] = useState(null)
-
-  useEffect(() => {
-    if (!reference || !ADDRESS_PATTERN.test(text)) return
-    const hex = text.toLowerCase()
-    reference.lookUpAirframes([hex]).then((airframes) => {
-      const { registration, typeCode, operator } = airframes.get(hex)
+  const loadAirframe = useCallback(
+    async (reference) => {
+      if (!ADDRESS_PATTERN.test(text)) return null
+      const hex = text.toLowerCase()
+      const { registration, typeCode, operator } = (await reference.lookUpAirframes([hex])).get(hex)
       const description = joinParts(reference.getTypeName(typeCode) ?? typeCode, operator)
-      setAirframe({ text, registration, description })
-    })
-  }, [reference, text])
+      return { text, registration, description }
+    },
+    [text]
+  )
+  const airframe = useReferenceQuery(loadAirframe)
 
   return airframe?.text === text ? airframe : null
 }

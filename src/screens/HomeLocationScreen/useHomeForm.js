@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { useSelector, useStore } from 'react-redux'
 
-import { useServices } from '../../session'
 import { selectIsDemo, selectStoredHome, selectUnits } from '../../store/settings'
 import { selectAllAircraft } from '../../store/traffic'
 import { getDistanceNm } from '../../tools/geo'
 import { validateNumbers } from '../../tools/numberFields'
+import { useReferenceQuery } from '../../ui'
 import { getTrafficCenter } from './homePosition'
 
 // A smaller move corrects the pin of the same Home, which keeps its elevation.
@@ -19,20 +19,12 @@ function selectInitialPosition(state) {
 
 /** The airport nearest to `position`, and that of the previous position while it loads. */
 function useNearestAirport(position) {
-  const { reference } = useServices()
-  const [airport, setAirport] = useState(null)
   const { lat, lon } = position ?? {}
-
-  useEffect(() => {
-    if (!reference || lat === undefined) return undefined
-    let isCurrent = true
-    reference.findNearestAirport({ lat, lon }).then((result) => isCurrent && setAirport(result))
-    return () => {
-      isCurrent = false
-    }
-  }, [reference, lat, lon])
-
-  return airport
+  const loadAirport = useCallback(
+    async (reference) => (lat === undefined ? null : reference.findNearestAirport({ lat, lon })),
+    [lat, lon]
+  )
+  return useReferenceQuery(loadAirport)
 }
 
 /**

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useCallback, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -16,6 +16,7 @@ import {
   Icon,
   MaxFontScaleContext,
   Silhouette,
+  useReferenceQuery,
   ValueText
 } from '../../../ui'
 
@@ -37,11 +38,11 @@ function selectPreviewRows(reports, home) {
 /** Returns a function that names the silhouette of one of `rows`. Most receivers send no type. */
 function useSilhouetteLookup(rows) {
   const { reference } = useServices()
-  const [airframes, setAirframes] = useState(null)
-
-  useEffect(() => {
-    reference?.lookUpAirframes(rows.map(({ hex }) => hex)).then(setAirframes)
-  }, [reference, rows])
+  const loadAirframes = useCallback(
+    (lookup) => lookup.lookUpAirframes(rows.map(({ hex }) => hex)),
+    [rows]
+  )
+  const airframes = useReferenceQuery(loadAirframes)
 
   return ({ hex, typeCode, category }) =>
     reference?.getSilhouette(typeCode ?? airframes?.get(hex)?.typeCode, category) ?? 'unknown'

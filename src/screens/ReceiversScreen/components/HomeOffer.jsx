@@ -74,7 +74,7 @@ function PositionLoader({ receiver, onLoad }) {
     async function loadPosition() {
       const { position } = await fetchReceiverInfo({ fetch, clock, address: receiver, signal })
       if (!position) return
-      const airport = await reference.findNearestAirport(position)
+      const airport = await reference.findNearestAirport(position).catch(() => null)
       if (!signal.aborted) onLoad({ receiverName: receiver.name, position, airport })
     }
 
