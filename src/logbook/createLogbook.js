@@ -27,7 +27,8 @@ import { buildFlightId } from './storage/flightIds.js'
 import { getMetadata } from './storage/metadata.js'
 import { listPollingPeriods } from './storage/pollingPeriods.js'
 import { isCorruptionError } from './storage/sql.js'
-import { deleteExpiredFlights, deleteFlight } from './writes/deletion.js'
+import { deleteFlight } from './writes/deletion.js'
+import { checkRetentionDue, deleteExpiredFlights } from './writes/retention'
 import { writeChanges } from './writes/writeChanges.js'
 
 const NO_CHANGES = {
@@ -85,7 +86,7 @@ export async function createLogbook({ connection, clock, demo, onCorruption }) {
 
   /**
    * Deletes the closed flights first seen more than `retentionDays` ago, in batches between which
-   * other writes run. Without `force` it runs at most once a day. Resolves to the number deleted.
+   * other writes run. Without `force` it runs only when due. Resolves to the number deleted.
    */
   async function applyRetention({ retentionDays, force = false }) {
     if (retentionDays === null) return 0
@@ -93,8 +94,7 @@ export async function createLogbook({ connection, clock, demo, onCorruption }) {
       throw new RangeError(`retentionDays must be null or at least 1, received ${retentionDays}`)
     }
     const nowMs = clock.getNowMs()
-    const lastRetentionAt = await bindQuery(getMetadata)('lastRetentionAt')
-    if (!force && Math.abs(nowMs - (lastRetentionAt ?? 0)) < DAY_MS) return 0
+    if (!force && !(await runWrite(checkRetentionDue, nowMs))) return 0
 
     const cutoffMs = nowMs - retentionDays * DAY_MS
     let deletedCount = 0
