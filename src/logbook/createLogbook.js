@@ -31,14 +31,6 @@ import { deleteFlight } from './writes/deletion.js'
 import { checkRetentionDue, deleteExpiredFlights } from './writes/retention'
 import { writeChanges } from './writes/writeChanges.js'
 
-const NO_CHANGES = {
-  hasNewFlights: false,
-  hasUpdatedFlights: false,
-  hasNewSightings: false,
-  hasAlerts: false,
-  hasDeletions: false
-}
-
 /**
  * The logbook's methods on a migrated `connection`. A method that is named after an imported
  * function has that function's parameters and result, without `connection` and `nowMs`.
@@ -73,15 +65,14 @@ export async function createLogbook({ connection, clock, demo, onCorruption }) {
     bindQuery(query)({ ...options, nowMs: clock.getNowMs() })
 
   // A listener runs in a microtask of its own, so its exception cannot fail a committed write.
-  function notifyListeners(changeFlags) {
-    for (const listener of listeners) {
-      Promise.resolve({ ...NO_CHANGES, ...changeFlags }).then(listener)
-    }
+  function notifyListeners() {
+    for (const listener of listeners) Promise.resolve().then(listener)
   }
 
   async function write(changes) {
     const metadata = { ...changes.metadata, flightSequenceNumber }
-    notifyListeners(await runWrite(writeChanges, { ...changes, metadata }, demo))
+    await runWrite(writeChanges, { ...changes, metadata }, demo)
+    notifyListeners()
   }
 
   /**
@@ -103,7 +94,7 @@ export async function createLogbook({ connection, clock, demo, onCorruption }) {
       if (batchSize === 0) break
       deletedCount += batchSize
     }
-    if (deletedCount > 0) notifyListeners({ hasDeletions: true })
+    if (deletedCount > 0) notifyListeners()
     return deletedCount
   }
 
@@ -115,16 +106,15 @@ export async function createLogbook({ connection, clock, demo, onCorruption }) {
 
     /** See `writeChanges`. A rejected write has changed nothing. */
     write,
-    setMetadata: (key, value) => write({ metadata: { [key]: value } }),
     setCoverageOrigin: (home) => runWrite(setCoverageOrigin, home),
     applyRetention,
 
     async deleteFlight(flightId) {
       await runWrite(deleteFlight, flightId)
-      notifyListeners({ hasDeletions: true })
+      notifyListeners()
     },
 
-    /** Calls `listener` with the flags of `NO_CHANGES` after each commit. Returns `unsubscribe`. */
+    /** Calls `listener` after each commit. Returns `unsubscribe`. */
     subscribe(listener) {
       listeners.add(listener)
       return () => {

@@ -1,5 +1,4 @@
 export { archiveLogbook, deleteDemoLogbook, openLogbook } from './openLogbook.js'
-export { SCHEMA_VERSION } from './storage/migrations.js'
 export { compactSearchText } from './storage/searchTerms.js'
 export { createBackup } from './transfer/backup.js'
 export { exportLogbookCsv } from './transfer/exportLogbookCsv.js'

@@ -1,16 +1,12 @@
 import { getFirstFlightId } from '../storage/flightIds.js'
 import { countFlightsBetween } from './summaries.js'
 
-/**
- * Resolves to `{ sizeBytes, freeBytes, flightCount }`. The file does not shrink: `freeBytes` is the
- * part of `sizeBytes` that deletions freed and that new flights fill first.
- */
+/** Resolves to `{ sizeBytes, flightCount }`. Deletions do not reduce `sizeBytes`. */
 export async function getStorageInfo(connection) {
-  const [sizes] = await connection.query(
-    `SELECT page_count * page_size AS sizeBytes, freelist_count * page_size AS freeBytes
-     FROM pragma_page_count, pragma_freelist_count, pragma_page_size`
+  const [{ sizeBytes }] = await connection.query(
+    'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size'
   )
-  return { ...sizes, flightCount: await countFlightsBetween(connection, {}) }
+  return { sizeBytes, flightCount: await countFlightsBetween(connection, {}) }
 }
 
 /** Resolves to the number of flights that retention with this `cutoffMs` would delete. */

@@ -1,5 +1,5 @@
 /** `PRAGMA application_id` of every logbook and backup: "RRdr" in ASCII. */
-export const APPLICATION_ID = 0x52526472
+const APPLICATION_ID = 0x52526472
 
 const FLIGHT_ID = 'flightId INTEGER NOT NULL REFERENCES flight ON DELETE CASCADE'
 
@@ -76,7 +76,7 @@ const VERSION_1 = [
 // Append only: the statements at index N upgrade version N to version N + 1.
 const MIGRATIONS = [VERSION_1]
 
-export const SCHEMA_VERSION = MIGRATIONS.length
+const SCHEMA_VERSION = MIGRATIONS.length
 
 /** Resolves to `{ kind: 'empty' | 'foreign' | 'newerVersion' | 'supported', version }`. */
 export async function readFormat(connection) {

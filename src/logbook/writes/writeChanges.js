@@ -2,17 +2,9 @@ import { buildAlertStatements } from '../storage/alerts.js'
 import { buildCoverageStatements } from '../storage/coverage.js'
 import { buildMetadataStatements } from '../storage/metadata.js'
 import { buildPollingPeriodStatements } from '../storage/pollingPeriods.js'
-import { buildSightingStatements, loadSightings } from '../storage/sightings.js'
+import { buildSightingStatements } from '../storage/sightings.js'
 import { buildTrackStatements } from '../storage/tracks.js'
 import { buildFlightStatements, loadStoredRows } from './flightStatements.js'
-
-async function containsNewSighting(connection, sightings) {
-  const flightIds = sightings.map((sighting) => sighting.flightId)
-  const storedSightings = await loadSightings(connection, flightIds)
-  return sightings.some(
-    ({ flightId, kind }) => !storedSightings.get(flightId)?.some((stored) => stored.kind === kind)
-  )
-}
 
 /**
  * Stores `changes` in one transaction. The caller runs one write at a time.
@@ -30,7 +22,6 @@ async function containsNewSighting(connection, sightings) {
  * @param {object[]} changes.pollingPeriods `{ startAt, endAt }`
  * @param {object[]} changes.alerts
  * @param {object} changes.metadata JSON values by key.
- * @returns {Promise<object>} The flags for subscribers.
  */
 export async function writeChanges(connection, changes, demo) {
   const { flights = [], trackPoints = [], sightings = [], alerts = [] } = changes
@@ -48,7 +39,6 @@ export async function writeChanges(connection, changes, demo) {
   const ownedSightings = sightings.filter(
     ({ flightId }) => findFlight(flightId) && !findFlight(flightId).isSurfaceObject
   )
-  const hasNewSightings = await containsNewSighting(connection, ownedSightings)
 
   await connection.executeBatch([
     ...buildFlightStatements([...flightsById.values()], storedRows, demo),
@@ -59,11 +49,4 @@ export async function writeChanges(connection, changes, demo) {
     ...buildAlertStatements(alerts),
     ...buildMetadataStatements(changes.metadata ?? {})
   ])
-
-  return {
-    hasNewFlights: flights.some(({ id }) => !storedRows.has(id)),
-    hasUpdatedFlights: flights.some(({ id }) => storedRows.has(id)),
-    hasNewSightings,
-    hasAlerts: alerts.length > 0
-  }
 }
