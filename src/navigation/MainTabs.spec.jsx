@@ -7,7 +7,8 @@ const TAB_NAMES = ['Map', 'Traffic', 'Sightings', 'Logbook', 'Reports']
 
 const mockRenderedTabNames = new Set()
 
-// Wraps each tab screen in a Profiler, which reports every render inside it.
+// Wraps each tab screen in a Profiler, which reports every render inside it. Jest fires no
+// layout event, and without `initialLayout` the pager would unmount the hidden tabs.
 jest.mock('@react-navigation/material-top-tabs', () => {
   const { Profiler } = require('react')
   const library = jest.requireActual('@react-navigation/material-top-tabs')
@@ -20,7 +21,9 @@ jest.mock('@react-navigation/material-top-tabs', () => {
     ...library,
     createMaterialTopTabNavigator() {
       const Tabs = library.createMaterialTopTabNavigator()
-      const Navigator = (props) => <Tabs.Navigator {...props} screenLayout={renderProfiler} />
+      const Navigator = (props) => (
+        <Tabs.Navigator {...props} initialLayout={{ width: 390 }} screenLayout={renderProfiler} />
+      )
       return { ...Tabs, Navigator }
     }
   }
