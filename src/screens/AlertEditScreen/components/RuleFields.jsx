@@ -11,17 +11,16 @@ const FULL_TYPE_CODE_LENGTH = 4
 function ValueField({ kind, text, error, onChangeText }) {
   const { t } = useTranslation()
   const { reference } = useServices()
-  const textKey = `alerts.kinds.${kind}.value`
   const value = normalizeIdentifier(text)
   const valueName = reference && getRuleValueName({ kind, value }, reference)
   const isFullTypeCode = kind === 'type' && value.length === FULL_TYPE_CODE_LENGTH
 
   return (
     <TextField
-      label={t(`${textKey}.label`)}
+      label={t(`alerts.kinds.${kind}.value.label`)}
       value={text}
-      error={error && t(`${textKey}.${error.kind}`)}
-      hint={valueName ?? t(`${textKey}.${isFullTypeCode ? 'unknown' : 'hint'}`)}
+      error={error && t(`alerts.kinds.${kind}.value.${error.kind}`)}
+      hint={valueName ?? t(`alerts.kinds.${kind}.value.${isFullTypeCode ? 'unknown' : 'hint'}`)}
       isMonospace
       autoCapitalize="characters"
       onChangeText={onChangeText}

@@ -5,11 +5,27 @@ import { COLORS } from '../../../styles/tokens'
 import { AppButton, EmptyState } from '../../../ui'
 
 const PROBLEMS_BY_PHASE = {
-  finished: { textKey: 'receivers.discovery.nothingFound', icon: 'radar', color: COLORS.primary },
-  noLocalNetwork: { textKey: 'receivers.noNetwork', icon: 'wifi-off', color: COLORS.warning },
-  noSubnet: { textKey: 'receivers.discovery.noSubnet', icon: 'radar', color: COLORS.warning },
+  finished: {
+    titleKey: 'receivers.discovery.nothingFound.title',
+    messageKey: 'receivers.discovery.nothingFound.message',
+    icon: 'radar',
+    color: COLORS.primary
+  },
+  noLocalNetwork: {
+    titleKey: 'receivers.noNetwork.title',
+    messageKey: 'receivers.noNetwork.message',
+    icon: 'wifi-off',
+    color: COLORS.warning
+  },
+  noSubnet: {
+    titleKey: 'receivers.discovery.noSubnet.title',
+    messageKey: 'receivers.discovery.noSubnet.message',
+    icon: 'radar',
+    color: COLORS.warning
+  },
   permissionDenied: {
-    textKey: 'receivers.discovery.permissionDenied',
+    titleKey: 'receivers.discovery.permissionDenied.title',
+    messageKey: 'receivers.discovery.permissionDenied.message',
     icon: 'wifi-lock',
     color: COLORS.warning
   }
@@ -19,15 +35,10 @@ const PROBLEMS_BY_PHASE = {
 export function ScanProblem({ phase, onScanAgain, onEnterAddress }) {
   const { t } = useTranslation()
   const { openSettings } = usePlatform()
-  const { textKey, icon, color } = PROBLEMS_BY_PHASE[phase]
+  const { titleKey, messageKey, icon, color } = PROBLEMS_BY_PHASE[phase]
 
   return (
-    <EmptyState
-      icon={icon}
-      color={color}
-      title={t(`${textKey}.title`)}
-      message={t(`${textKey}.message`)}
-    >
+    <EmptyState icon={icon} color={color} title={t(titleKey)} message={t(messageKey)}>
       {phase === 'permissionDenied' && (
         <AppButton
           icon="cog-outline"
