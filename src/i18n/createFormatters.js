@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { isSameYear } from 'date-fns/isSameYear'
 
+import { getCompassPoint } from '../tools/geo'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../tools/time'
 import { convertToDisplayUnit, getUnitSymbol } from '../tools/units'
 
@@ -21,6 +22,11 @@ export function getAircraftName({ callsign, registration, hex }) {
 /** Joins the `parts` that are present with a middle dot. */
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ')
+}
+
+/** A result of `formatMeasurement` or `formatAltitude` as one string, such as `4.2 nm`. */
+export function joinMeasurement({ text, unit }) {
+  return unit ? `${text} ${unit}` : text
 }
 
 /** Number, measurement and date formatting for the device's locale and the selected `units`. */
@@ -59,10 +65,14 @@ export function createFormatters({ t, clock, units, languageTag, uses24HourClock
       : formatMeasurement('altitude', altFt)
   }
 
-  /** A measurement as one string, such as `4.2 nm`. */
   function formatWithUnit(quantity, storedValue) {
-    const { text, unit } = formatMeasurement(quantity, storedValue)
-    return unit ? `${text} ${unit}` : text
+    return joinMeasurement(formatMeasurement(quantity, storedValue))
+  }
+
+  /** The position relative to Home, such as `4.2 nm NW`, or null when it is unknown. */
+  function formatRelativePosition({ distanceNm, bearingDeg }) {
+    if (distanceNm === null) return null
+    return `${formatWithUnit('distance', distanceNm)} ${getCompassPoint(bearingDeg)}`
   }
 
   /** A limit that the user set, without trailing zeros, such as `5 nm`. */
@@ -169,6 +179,7 @@ export function createFormatters({ t, clock, units, languageTag, uses24HourClock
     formatMeasurement,
     formatNumber,
     formatPosition,
+    formatRelativePosition,
     formatThreshold,
     formatTime,
     formatWithUnit

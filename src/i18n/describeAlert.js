@@ -1,4 +1,3 @@
-import { getCompassPoint } from '../tools/geo'
 import { getAircraftName, joinParts } from './createFormatters'
 
 /** Why `alert` fired, such as `Emergency squawk 7700`. */
@@ -14,13 +13,12 @@ export function describeAlertReason(alert, { t, formatters }) {
 
 /** What, where and how high, such as `RCH418 · C-17 · 4.2 nm NW · 3,200 ft`. Omits unknown parts. */
 export function describeAlertAircraft(alert, { t, formatters, reference }) {
-  const { typeCode, distanceNm, bearingDeg, altFt, isOnGround } = alert
+  const { typeCode, altFt, isOnGround } = alert
   const altitude = altFt !== null && formatters.formatWithUnit('altitude', altFt)
   return joinParts(
     getAircraftName(alert),
     reference.getTypeShortName(typeCode) ?? typeCode,
-    distanceNm !== null &&
-      `${formatters.formatWithUnit('distance', distanceNm)} ${getCompassPoint(bearingDeg)}`,
+    formatters.formatRelativePosition(alert),
     isOnGround ? t('common.ground') : altitude
   )
 }

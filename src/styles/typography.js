@@ -27,6 +27,5 @@ export const TEXT_VARIANTS = StyleSheet.create({
   badge: createVariant(FONTS.medium, 11, 16, COLORS.textSecondary),
   callsignLarge: createVariant(FONTS.monoBold, 24, 30),
   callsign: createVariant(FONTS.monoBold, 15, 20),
-  mono: createVariant(FONTS.mono, 15, 22),
   monoCaption: createVariant(FONTS.mono, 12, 16, COLORS.textMuted)
 })

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native'
 
+import { MISSING_VALUE } from '../i18n'
 import { AppText } from './AppText'
 import { useLayout } from './hooks/useLayout'
 import { ValueText } from './ValueText'
 
-/** A caption above a value, read as one item by screen readers. */
-export function Stat({ label, style, children, ...valueProps }) {
+/** A caption above a value, read as one item by screen readers. A null `text` is a dash. */
+export function Stat({ label, text, style, children, ...valueProps }) {
   return (
     <View accessible style={style}>
       <AppText variant="caption">{label}</AppText>
-      {children ?? <ValueText {...valueProps} />}
+      {children ?? <ValueText text={text ?? MISSING_VALUE} {...valueProps} />}
     </View>
   )
 }

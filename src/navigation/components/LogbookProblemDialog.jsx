@@ -19,11 +19,7 @@ export function LogbookProblemDialog() {
       onDismiss={dismissDialog}
       actions={
         <>
-          <AppButton
-            mode="text"
-            label={t('common.logbookProblem.notNow')}
-            onPress={dismissDialog}
-          />
+          <AppButton mode="text" label={t('common.notNow')} onPress={dismissDialog} />
           <LogbookProblemButton mode="text" problem={logbookProblem} />
         </>
       }

@@ -100,7 +100,7 @@ export function AlertEditScreen({ navigation, route }) {
           >
             <AppButton
               mode="text"
-              label={t('alerts.edit.setHome')}
+              label={t('common.setHome')}
               onPress={() => navigation.navigate('HomeLocation')}
             />
           </Notice>

@@ -1,13 +1,11 @@
+import { mean } from 'd3-array'
+
 export const DIRECTIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW']
 
 // With fewer flights or sectors, an outline shows where aircraft flew, not where reception ends.
 const MIN_FLIGHT_COUNT = 100
 const MIN_HEARD_SECTOR_FRACTION = 0.5
 const MAX_FRACTION_OF_MEAN = 0.7
-
-function getSum(values) {
-  return values.reduce((total, value) => total + value, 0)
-}
 
 /** The one of `DIRECTIONS` in which a ReceiverCoverage is clearly shortest, or null. */
 export function findWeakestDirection({ distancesNm, flightCount }) {
@@ -23,7 +21,7 @@ export function findWeakestDirection({ distancesNm, flightCount }) {
     sumsNm[directionIndex % DIRECTIONS.length] += distanceNm
   })
   const minSumNm = Math.min(...sumsNm)
-  const isClearlyShorter = minSumNm < (MAX_FRACTION_OF_MEAN * getSum(sumsNm)) / DIRECTIONS.length
+  const isClearlyShorter = minSumNm < MAX_FRACTION_OF_MEAN * mean(sumsNm)
   return isClearlyShorter ? DIRECTIONS[sumsNm.indexOf(minSumNm)] : null
 }
 

@@ -1,3 +1,5 @@
+import { medianIndex } from 'd3-array'
+
 const STREET_ZOOM = 11
 const REGION_ZOOM = 7
 const WORLD_VIEW = { lat: 40, lon: -20, zoom: 3 }
@@ -5,9 +7,8 @@ const WORLD_VIEW = { lat: 40, lon: -20, zoom: 3 }
 // Only pairs with decimal points, since a decimal comma would read as the separator.
 const COORDINATE_PAIR_PATTERN = /^\s*\(?(-?\d+\.\d+)[,;\s]+(-?\d+\.\d+)\)?\s*$/
 
-function getMedian(values) {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)]
-}
+/** An element of `values`: the mean of two longitudes is wrong across the antimeridian. */
+const getMedian = (values) => values[medianIndex(values)]
 
 /** The middle of the aircraft that have a position, which is near the receiver, or `null`. */
 export function getTrafficCenter(aircraftList) {

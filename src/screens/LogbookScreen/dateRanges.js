@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay'
 
 // A date range is `{ fromMs, toMs }`. `toMs` is exclusive, and null is an open end.
 
-export const ANY_DATE = { fromMs: null, toMs: null }
+const ANY_DATE = { fromMs: null, toMs: null }
 
 /** The start of the local day that is `dayOffset` days after that of `timeMs`. */
 export function getDayStartMs(timeMs, dayOffset = 0) {

@@ -18,7 +18,7 @@ import {
   StackHeader,
   SwitchRow
 } from '../../ui'
-import { DeleteReceiverDialog } from '../ReceiversScreen/components/DeleteReceiverDialog'
+import { DeleteReceiverDialog } from '../components/DeleteReceiverDialog'
 import { PollIntervalRow } from './components/PollIntervalRow'
 import { ReceiverFields } from './components/ReceiverFields'
 import { TestFailedCard } from './components/TestFailedCard'

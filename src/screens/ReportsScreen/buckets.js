@@ -1,3 +1,4 @@
+import { maxIndex, mean } from 'd3-array'
 import { startOfMonth } from 'date-fns/startOfMonth'
 import { startOfISOWeek } from 'date-fns/startOfISOWeek'
 import { startOfYear } from 'date-fns/startOfYear'
@@ -18,14 +19,12 @@ export function isBucketLogged({ flightCount, loggedMs }) {
 
 /** The index of the earliest bucket with the most flights. */
 export function findBusiestIndex(buckets) {
-  const flightCounts = buckets.map(({ flightCount }) => flightCount)
-  return flightCounts.indexOf(Math.max(...flightCounts))
+  return maxIndex(buckets, ({ flightCount }) => flightCount)
 }
 
 /** The mean flight count of the `days` on which the app was logging. */
 export function getDailyAverage(days) {
-  const loggedDays = days.filter(isBucketLogged)
-  return loggedDays.reduce((total, day) => total + day.flightCount, 0) / loggedDays.length
+  return mean(days.filter(isBucketLogged), ({ flightCount }) => flightCount) ?? 0
 }
 
 /**

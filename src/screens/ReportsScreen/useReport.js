@@ -1,13 +1,14 @@
+import { max } from 'd3-array'
 import { useCallback } from 'react'
 
 import { SECOND_MS } from '../../tools/time'
 import { useLogbookQuery } from '../../ui'
 
 function findMaxRangeNm(coverage, receiverId) {
-  const distancesNm = coverage.receivers
-    .filter((receiver) => receiverId === null || receiver.receiverId === receiverId)
-    .flatMap(({ farthest }) => farthest?.distanceNm ?? [])
-  return distancesNm.length > 0 ? Math.max(...distancesNm) : null
+  const receivers = coverage.receivers.filter(
+    (receiver) => receiverId === null || receiver.receiverId === receiverId
+  )
+  return max(receivers, ({ farthest }) => farthest?.distanceNm) ?? null
 }
 
 /**

@@ -55,7 +55,7 @@ export function SettingsScreen({ navigation }) {
           <UnitsRow />
           <ListRow
             icon="access-point"
-            title={t('settings.receivers.title')}
+            title={t('receivers.title')}
             description={t('settings.receivers.count', { count: receivers.length })}
             onPress={() => navigation.navigate('Receivers')}
           />

@@ -51,9 +51,7 @@ export function LiveFilterDialog({ onDismiss }) {
       value={filterReceiver?.id ?? null}
       onSelect={selectReceiver}
       onDismiss={onDismiss}
-      extraAction={
-        <AppButton mode="text" label={t('live.filter.manage')} onPress={openReceivers} />
-      }
+      extraAction={<AppButton mode="text" label={t('receivers.title')} onPress={openReceivers} />}
     />
   )
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { usePlatform } from '../../session/PlatformContext'
+import { usePlatform } from '../../session'
 
 /**
  * `locate` asks for the device's position and awaits `onPosition({ lat, lon })`. `failure` is

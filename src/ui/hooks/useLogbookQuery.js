@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useState } from 'react'
 
-import { usePlatform } from '../../session/PlatformContext'
-import { useServices } from '../../session/SessionContext'
+import { usePlatform, useServices } from '../../session'
 import { useIsVisible } from './useIsVisible'
 
 /**

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react'
 
-import { usePlatform } from '../../session/PlatformContext'
+import { usePlatform } from '../../session'
 import { SECOND_MS } from '../../tools/time'
 import { useIsVisible } from './useIsVisible'
 

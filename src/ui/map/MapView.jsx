@@ -10,7 +10,7 @@ import {
   encodeTrackMessage,
   encodeTrafficMessage
 } from '../../mapPage/messages'
-import { usePlatform } from '../../session/PlatformContext'
+import { usePlatform } from '../../session'
 import { MAP_COLORS } from '../../styles/tokens'
 import { subscribeToTraffic } from './subscribeToTraffic'
 

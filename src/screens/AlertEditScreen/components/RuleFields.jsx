@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { getRuleValueName } from '../../../i18n'
 import { useServices } from '../../../session'
 import { ALERT_RULE_INPUTS } from '../../../store/alerts'
+import { NUMBER_FIELDS } from '../../../tools/numberFields'
 import { normalizeIdentifier } from '../../../tracking'
 import { NumberField, TextField } from '../../../ui'
 
@@ -54,7 +55,11 @@ export function RuleFields({ inputs, errors, onChange, children }) {
         />
       )}
       {numberNames.map((name) => (
-        <NumberField key={name} label={t(`alerts.edit.fields.${name}`)} {...getNumberProps(name)} />
+        <NumberField
+          key={name}
+          label={t(`common.limitFields.${NUMBER_FIELDS[name].quantity}`)}
+          {...getNumberProps(name)}
+        />
       ))}
       {children}
       <NumberField

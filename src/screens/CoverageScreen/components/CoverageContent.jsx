@@ -36,7 +36,7 @@ export function CoverageContent({ coverage }) {
     seriesList: plotted,
     period: coverage
       ? t('reports.coverage.since', { date: formatDate(coverage.fromMs) })
-      : t('reports.loading')
+      : t('common.loading')
   }
 
   const details = coverage && (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
-import { usePlatform } from '../../../session'
 import { COLORS } from '../../../styles/tokens'
 import { AppButton, EmptyState } from '../../../ui'
+import { SystemSettingsButton } from '../../components/SystemSettingsButton'
 
 const PROBLEMS_BY_PHASE = {
   finished: {
@@ -34,18 +34,11 @@ const PROBLEMS_BY_PHASE = {
 /** The state of a scan that ended in `phase` without a result. */
 export function ScanProblem({ phase, onScanAgain, onEnterAddress }) {
   const { t } = useTranslation()
-  const { openSettings } = usePlatform()
   const { titleKey, messageKey, icon, color } = PROBLEMS_BY_PHASE[phase]
 
   return (
     <EmptyState icon={icon} color={color} title={t(titleKey)} message={t(messageKey)}>
-      {phase === 'permissionDenied' && (
-        <AppButton
-          icon="cog-outline"
-          label={t('common.openSettings')}
-          onPress={() => openSettings()}
-        />
-      )}
+      {phase === 'permissionDenied' && <SystemSettingsButton mode="primary" icon="cog-outline" />}
       <AppButton
         mode={phase === 'finished' ? 'primary' : 'tonal'}
         icon="keyboard-outline"

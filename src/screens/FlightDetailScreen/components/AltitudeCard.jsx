@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useFormatters } from '../../../i18n'
+import { joinMeasurement, useFormatters } from '../../../i18n'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS } from '../../../styles/tokens'
 import { convertToDisplayUnit } from '../../../tools/units'
@@ -56,7 +56,7 @@ export function AltitudeCard({ track, timeMs, sample, distanceNm, onScrub }) {
   )
   const valueText = [
     formatTime(timeMs, { hasSeconds: true }),
-    ...readings.map(([, { text, unit }]) => (unit ? `${text} ${unit}` : text))
+    ...readings.map(([, reading]) => joinMeasurement(reading))
   ].join(', ')
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { MISSING_VALUE, useFormatters } from '../../../i18n'
+import { useFormatters } from '../../../i18n'
 import { useServices } from '../../../session'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS } from '../../../styles/tokens'
@@ -20,11 +20,7 @@ export function FlightSummary({ flight, airframe }) {
   const { hex, typeCode, sightings } = flight
   const emergency = findSighting(sightings, 'emergency')
 
-  const createStat = (key, { text, ...props }) => ({
-    label: t(`history.flight.${key}`),
-    text: text ?? MISSING_VALUE,
-    ...props
-  })
+  const createStat = (key, props) => ({ label: t(`history.flight.${key}`), ...props })
   const figures = [
     createStat('closest', formatMeasurement('distance', flight.minDistNm)),
     createStat('maxAltitude', formatMeasurement('altitude', flight.maxAltFt)),

@@ -12,9 +12,14 @@ import { selectHome } from '../../../store/settings'
 import { commonStyles } from '../../../styles/commonStyles'
 import { SIZES } from '../../../styles/tokens'
 import { getDistanceNm } from '../../../tools/geo'
-import { IconButton, ScreenContent, useIsVisible, useLayout } from '../../../ui'
-import { AltitudeLegend } from '../../../ui/map/AltitudeLegend'
-import { MapView } from '../../../ui/map/MapView'
+import {
+  AltitudeLegend,
+  IconButton,
+  MapView,
+  ScreenContent,
+  useIsVisible,
+  useLayout
+} from '../../../ui'
 import { AltitudeCard } from './AltitudeCard'
 
 const MAP_HEIGHT_SHARE = 0.31

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
-import { usePlatform } from '../../../session'
-import { AppButton, Notice } from '../../../ui'
+import { Notice } from '../../../ui'
+import { SystemSettingsButton } from '../../components/SystemSettingsButton'
 
 /** `failure` is that of `useDeviceLocation`. */
 export function LocationFailureNotice({ failure }) {
   const { t } = useTranslation()
-  const platform = usePlatform()
   return (
     <Notice
       tone="warning"
@@ -14,13 +13,7 @@ export function LocationFailureNotice({ failure }) {
       title={t(`settings.home.${failure}.title`)}
       message={t(`settings.home.${failure}.message`)}
     >
-      {failure === 'denied' && (
-        <AppButton
-          mode="text"
-          label={t('common.openSettings')}
-          onPress={() => platform.openSettings()}
-        />
-      )}
+      {failure === 'denied' && <SystemSettingsButton />}
     </Notice>
   )
 }

@@ -5,8 +5,14 @@ import { StyleSheet, View } from 'react-native'
 import { useFormatters } from '../../../i18n'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, SIZES } from '../../../styles/tokens'
-import { AppButton, AppText, DENSE_MAX_FONT_SCALE, Icon, MaxFontScaleContext } from '../../../ui'
-import { MapView } from '../../../ui/map/MapView'
+import {
+  AppButton,
+  AppText,
+  DENSE_MAX_FONT_SCALE,
+  Icon,
+  MapView,
+  MaxFontScaleContext
+} from '../../../ui'
 
 const PIN_SIZE = 44
 

@@ -8,13 +8,18 @@ import { useFormatters } from '../../../i18n'
 import { selectHome } from '../../../store/settings'
 import { selectIsFullScreen, selectSelectedHex, setSelectedHex } from '../../../store/traffic'
 import { SIZES } from '../../../styles/tokens'
-import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext, useIsVisible, useLayout } from '../../../ui'
-import { MapView } from '../../../ui/map/MapView'
+import {
+  DENSE_MAX_FONT_SCALE,
+  MapView,
+  MaxFontScaleContext,
+  useIsVisible,
+  useLayout
+} from '../../../ui'
 import { SheetCoverContext } from '../../components/AircraftSheet/SheetCoverContext'
 import { useCoverageOutlines } from '../useCoverageOutlines'
 import { useLiveTrafficSource } from '../useLiveTrafficSource'
-import { getDisplayPanelInsets, RadarDisplay } from './RadarDisplay'
 import { MapControls } from './MapControls'
+import { getDisplayPanelInsets, RadarDisplay } from './RadarDisplay'
 import { StatusBarShade } from './StatusBarShade'
 
 const TOP_BAR_HEIGHT = SIZES.touchTarget + 16

@@ -12,6 +12,7 @@ import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, FONTS, SIZES } from '../../../styles/tokens'
 import { SECOND_MS } from '../../../tools/time'
 import {
+  AltitudeLegend,
   AppText,
   IconButton,
   Logo,
@@ -19,7 +20,6 @@ import {
   useLayout,
   useVisibleSelector
 } from '../../../ui'
-import { AltitudeLegend } from '../../../ui/map/AltitudeLegend'
 import { ConditionNotice } from '../../components/TrafficCondition/ConditionNotice'
 import { RadarDisplayPanel } from './RadarDisplayPanel'
 

@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { getAircraftName, joinParts, MISSING_VALUE, useFormatters } from '../../../i18n'
+import {
+  getAircraftName,
+  joinMeasurement,
+  joinParts,
+  MISSING_VALUE,
+  useFormatters
+} from '../../../i18n'
 import { selectHome } from '../../../store/settings'
 import { selectFilteredAircraft, setSelectedHex } from '../../../store/traffic'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS } from '../../../styles/tokens'
-import { getCompassPoint } from '../../../tools/geo'
 import { MINUTE_MS, SECOND_MS } from '../../../tools/time'
 import {
   AppText,
@@ -62,11 +67,7 @@ function Clock({ isLarge }) {
 }
 
 function EmergencyBanner({ aircraft, onPress }) {
-  const { formatWithUnit } = useFormatters()
-  const { distanceNm, bearingDeg } = aircraft
-  const position =
-    distanceNm !== null &&
-    `${formatWithUnit('distance', distanceNm)} ${getCompassPoint(bearingDeg)}`
+  const { formatRelativePosition } = useFormatters()
   return (
     <Card tone="danger" onPress={onPress} style={[commonStyles.wrappingRow, styles.emergency]}>
       <Icon name="alert" size={18} color={COLORS.danger} />
@@ -74,7 +75,7 @@ function EmergencyBanner({ aircraft, onPress }) {
         {getAircraftName(aircraft)}
       </AppText>
       <AppText variant="captionStrong" color={COLORS.danger}>
-        {joinParts(aircraft.squawk, position)}
+        {joinParts(aircraft.squawk, formatRelativePosition(aircraft))}
       </AppText>
     </Card>
   )
@@ -94,9 +95,8 @@ export function RadarDisplayPanel({ style }) {
   const isLarge = isLandscape && !isShort
 
   function describeMotion(aircraft) {
-    const { text, unit } = formatAltitude(aircraft)
     const speed = aircraft.gsKt !== null && formatWithUnit('speed', aircraft.gsKt)
-    return joinParts(aircraft.typeCode, unit ? `${text} ${unit}` : text, speed)
+    return joinParts(aircraft.typeCode, joinMeasurement(formatAltitude(aircraft)), speed)
   }
 
   return (

@@ -41,7 +41,7 @@ export function RecentPassesDialog({ onDismiss }) {
           {!home && (
             <AppButton
               mode="text"
-              label={t('live.sheet.setHome')}
+              label={t('common.setHome')}
               onPress={() => openScreen('HomeLocation')}
             />
           )}

@@ -6,11 +6,12 @@ import { isPortClosed } from '../../../receivers'
 import { usePlatform } from '../../../session'
 import { selectHasLocalNetwork } from '../../../store/status'
 import { AppButton, Notice } from '../../../ui'
+import { SystemSettingsButton } from '../../components/SystemSettingsButton'
 
 /** The failure of a test, with the known endpoint that answers instead or else what to check. */
 export function TestFailedCard({ test: { phase, failure, alternative }, onUseAlternative }) {
   const { t } = useTranslation()
-  const { os, openSettings } = usePlatform()
+  const { os } = usePlatform()
   const hasLocalNetwork = useSelector(selectHasLocalNetwork)
   const noticeProps = {
     tone: 'danger',
@@ -50,7 +51,7 @@ export function TestFailedCard({ test: { phase, failure, alternative }, onUseAlt
     return <Notice {...noticeProps} message={advice} />
   return (
     <Notice {...noticeProps} message={`${advice} ${t('receivers.test.checkPermission')}`}>
-      <AppButton mode="text" label={t('common.openSettings')} onPress={() => openSettings()} />
+      <SystemSettingsButton />
     </Notice>
   )
 }

@@ -4,12 +4,13 @@ import { useSelector } from 'react-redux'
 import { isReceiverUnreachable } from '../../../receivers'
 import { usePlatform } from '../../../session'
 import { selectHasLocalNetwork } from '../../../store/status'
-import { AppButton, Notice } from '../../../ui'
+import { Notice } from '../../../ui'
+import { SystemSettingsButton } from '../../components/SystemSettingsButton'
 
 /** Names a cause on this device when none of `receivers` can be reached. */
 export function ConnectionNotice({ receivers, statuses }) {
   const { t } = useTranslation()
-  const { os, openSettings } = usePlatform()
+  const { os } = usePlatform()
   const hasLocalNetwork = useSelector(selectHasLocalNetwork)
   if (!isReceiverUnreachable({ receivers, statuses, hasLocalNetwork })) return null
 
@@ -35,7 +36,7 @@ export function ConnectionNotice({ receivers, statuses }) {
       title={t('receivers.permission.title')}
       message={t('receivers.permission.message')}
     >
-      <AppButton mode="text" label={t('common.openSettings')} onPress={() => openSettings()} />
+      <SystemSettingsButton />
     </Notice>
   )
 }

@@ -9,12 +9,10 @@ import { updateSettings } from '../../../store/settings'
 import { showToast } from '../../../store/status'
 import { AppButton, Notice } from '../../../ui'
 
-const COORDINATE_DIGIT_COUNT = 4
-
 /** Offers the position in the first `receiver.json` of `receivers` that has one as Home. */
 export function HomeOffer({ receivers }) {
   const { t } = useTranslation()
-  const { formatWithUnit } = useFormatters()
+  const { formatPosition, formatWithUnit } = useFormatters()
   const dispatch = useDispatch()
   const [offer, setOffer] = useState(null)
   const [isDeclined, setIsDeclined] = useState(false)
@@ -31,8 +29,7 @@ export function HomeOffer({ receivers }) {
   const sentences = [
     t('receivers.homeOffer.message', {
       name: receiverName,
-      lat: position.lat.toFixed(COORDINATE_DIGIT_COUNT),
-      lon: position.lon.toFixed(COORDINATE_DIGIT_COUNT)
+      position: formatPosition(position)
     })
   ]
   if (elevationFt !== null) {
@@ -51,11 +48,7 @@ export function HomeOffer({ receivers }) {
       title={t('receivers.homeOffer.title')}
       message={sentences.join(' ')}
     >
-      <AppButton
-        mode="text"
-        label={t('receivers.homeOffer.decline')}
-        onPress={() => setIsDeclined(true)}
-      />
+      <AppButton mode="text" label={t('common.notNow')} onPress={() => setIsDeclined(true)} />
       <AppButton mode="text" label={t('receivers.homeOffer.accept')} onPress={acceptOffer} />
     </Notice>
   )

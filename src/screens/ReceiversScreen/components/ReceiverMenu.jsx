@@ -5,7 +5,7 @@ import { Menu } from 'react-native-paper'
 
 import { COLORS } from '../../../styles/tokens'
 import { IconButton, ListRow, useBackHandler } from '../../../ui'
-import { DeleteReceiverDialog } from './DeleteReceiverDialog'
+import { DeleteReceiverDialog } from '../../components/DeleteReceiverDialog'
 
 export function ReceiverMenu({ receiver, onEdit, onToggleEnabled }) {
   const { t } = useTranslation()

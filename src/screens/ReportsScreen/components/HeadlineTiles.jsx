@@ -41,7 +41,7 @@ export function HeadlineTiles({ report, onOpenCoverage }) {
       <View style={[commonStyles.row, styles.loggedTime]}>
         <Icon name="clock-outline" size={16} />
         <AppText variant="caption" style={commonStyles.shrink}>
-          {report ? describeLoggedTime(report, t, formatters) : t('reports.loading')}
+          {report ? describeLoggedTime(report, t, formatters) : t('common.loading')}
         </AppText>
       </View>
     </>

@@ -56,7 +56,7 @@ function ThresholdDialog({ kind, names, onClose }) {
         <ThresholdField
           key={name}
           name={name}
-          label={t(`settings.thresholdFields.${NUMBER_FIELDS[name].quantity}`)}
+          label={t(`common.limitFields.${NUMBER_FIELDS[name].quantity}`)}
           initialInput={settings[name]}
           error={isSubmitted && errors[name]}
           backgroundColor={COLORS.raised}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useServices } from '../../../session'
-import { useAirframeWatch } from '../../../store/alerts/useAirframeWatch'
+import { useAirframeWatch } from '../../../store/alerts'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, SIZES } from '../../../styles/tokens'
 import { AppButton, DENSE_MAX_FONT_SCALE, MaxFontScaleContext, useLayout } from '../../../ui'

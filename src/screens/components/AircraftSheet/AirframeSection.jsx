@@ -1,7 +1,7 @@
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { MISSING_VALUE, useFormatters } from '../../../i18n'
+import { useFormatters } from '../../../i18n'
 import { useServices } from '../../../session'
 import { COLORS } from '../../../styles/tokens'
 import { MINUTE_MS } from '../../../tools/time'
@@ -30,7 +30,7 @@ export function AirframeSection({ aircraft }) {
 
   const createStat = (key, text, textProps) => ({
     label: t(`live.sheet.${key}`),
-    text: text ?? MISSING_VALUE,
+    text,
     ...textProps
   })
   const identifierProps = { variant: 'callsign', selectable: true }

@@ -33,7 +33,7 @@ function FromHomeStat({ distanceNm, bearingDeg }) {
         <View style={commonStyles.row}>
           <AppText variant="value">{MISSING_VALUE}</AppText>
           <AppText variant="label" color={COLORS.primary}>
-            {t('live.sheet.setHome')}
+            {t('common.setHome')}
           </AppText>
         </View>
       </Touchable>

@@ -10,7 +10,7 @@ export function FeedSpinner({ style }) {
   return (
     <ActivityIndicator
       animating={useIsVisible()}
-      aria-label={t('history.loading')}
+      aria-label={t('common.loading')}
       color={COLORS.primary}
       style={style}
     />

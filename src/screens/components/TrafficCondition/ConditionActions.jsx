@@ -25,7 +25,7 @@ export function ConditionActions({ condition }) {
     return (
       <AppButton
         mode="tonal"
-        label={t('live.filter.manage')}
+        label={t('receivers.title')}
         onPress={() => navigation.navigate('Receivers')}
       />
     )

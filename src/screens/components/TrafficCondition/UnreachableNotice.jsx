@@ -11,6 +11,7 @@ import {
   selectReceiverStatuses
 } from '../../../store/traffic'
 import { AppButton, Notice, useNowMs, useVisibleSelector } from '../../../ui'
+import { SystemSettingsButton } from '../SystemSettingsButton'
 
 function selectOutageTimes(state) {
   const statuses = selectFilteredReceivers(state).map(({ id }) => selectReceiverStatuses(state)[id])
@@ -26,7 +27,7 @@ function selectOutageTimes(state) {
 export function UnreachableNotice({ style }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { os, openSettings } = usePlatform()
+  const { os } = usePlatform()
   const { pipeline } = useServices()
   const { formatDuration, formatTime } = useFormatters()
   const hasLocalNetwork = useSelector(selectHasLocalNetwork)
@@ -54,12 +55,10 @@ export function UnreachableNotice({ style }) {
       }
       style={style}
     >
-      {mayLackPermission && (
-        <AppButton mode="text" label={t('common.openSettings')} onPress={() => openSettings()} />
-      )}
+      {mayLackPermission && <SystemSettingsButton />}
       <AppButton
         mode="text"
-        label={t('live.filter.manage')}
+        label={t('receivers.title')}
         onPress={() => navigation.navigate('Receivers')}
       />
       <AppButton

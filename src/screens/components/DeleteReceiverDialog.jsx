@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { deleteReceiver } from '../../../store/receivers'
-import { ConfirmDialog } from '../../../ui'
+import { deleteReceiver } from '../../store/receivers'
+import { ConfirmDialog } from '../../ui'
 
 export function DeleteReceiverDialog({ receiver, onDeleted, onDismiss }) {
   const { t } = useTranslation()
