@@ -8,6 +8,10 @@ import globals from 'globals'
 const TEST_FILES = ['**/*.spec.{js,jsx}']
 const CORE_FILES = ['src/{receivers,reference,tracking,logbook,pipeline,demo,playback}/**']
 
+const EXTENSION_IMPORTS = {
+  regex: '^\\..*\\.jsx?$',
+  message: 'Relative imports have no extension.'
+}
 const DEV_IMPORTS = { regex: '(^|/)(dev|e2e|bench|scripts)/', message: 'src/ ships without it.' }
 const PLATFORM_IMPORTS = {
   regex: '^\\..*/platform(/|$)',
@@ -62,7 +66,7 @@ const COLOR_LITERAL = {
 }
 
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { patterns }] }
+  return { 'no-restricted-imports': ['error', { patterns: [EXTENSION_IMPORTS, ...patterns] }] }
 }
 
 export default defineConfig([
@@ -77,6 +81,7 @@ export default defineConfig([
     settings: { react: { version: 'detect' } },
     languageOptions: { globals: { ...globals['shared-node-browser'], __DEV__: 'readonly' } },
     rules: {
+      ...restrictImports(),
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

@@ -3,7 +3,7 @@ import { setUpReference } from '../../dev/testing/referenceFixtures'
 import { createPipeline } from '../pipeline'
 import { MINUTE_MS } from '../tools/time'
 import { findNextOverhead } from '../tracking'
-import { createDemo, DEMO_HOME, DEMO_RECEIVERS } from './index'
+import { createDemo, DEMO_HOME, DEMO_RECEIVERS } from '.'
 
 const SETTINGS = { demo: true }
 

@@ -1,6 +1,5 @@
 import { spawnSync } from 'node:child_process'
 import fs from 'node:fs'
-import os from 'node:os'
 import path from 'node:path'
 import { build } from 'esbuild'
 
@@ -9,11 +8,12 @@ import {
   saveBackup,
   setUpLogbook,
   writeFlights
-} from '../../dev/testing/logbookFixtures.js'
-import { stageRestore } from './index.js'
-import { withConnection } from './storage/files.js'
+} from '../../dev/testing/logbookFixtures'
+import { createTemporaryDirectory } from '../../scripts/createTemporaryDirectory'
+import { resolveProjectPath } from '../../scripts/projectFiles'
+import { stageRestore } from '.'
+import { withConnection } from './storage/files'
 
-const PROJECT_DIRECTORY = path.join(__dirname, '../..')
 const SAMPLED_WRITE_COUNT = 8
 
 // Each test starts about twenty processes.
@@ -24,9 +24,9 @@ let bundleDirectory
 
 // One bundle starts much faster than transforming the sources in each child process.
 beforeAll(async () => {
-  bundleDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'rooftop-radar-'))
+  bundleDirectory = createTemporaryDirectory()
   await build({
-    entryPoints: [path.join(PROJECT_DIRECTORY, 'dev/testing/runKilledOperation.js')],
+    entryPoints: [resolveProjectPath('dev/testing/runKilledOperation.js')],
     outfile: path.join(bundleDirectory, 'child.js'),
     bundle: true,
     platform: 'node',
@@ -49,7 +49,7 @@ async function runChild(scenarioName, killIndex, verify) {
     ]
     const { signal, stdout, stderr } = spawnSync(process.execPath, args, {
       encoding: 'utf8',
-      env: { NODE_PATH: path.join(PROJECT_DIRECTORY, 'node_modules') }
+      env: { NODE_PATH: resolveProjectPath('node_modules') }
     })
     expect({ signal, stderr }).toEqual({ signal: killIndex === -1 ? null : 'SIGKILL', stderr: '' })
     const lines = stdout.trim().split('\n')

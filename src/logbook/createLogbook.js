@@ -1,7 +1,7 @@
 import pLimit from 'p-limit'
 
-import { DAY_MS } from '../tools/time.js'
-import { getCoverage } from './queries/coverageReport.js'
+import { DAY_MS } from '../tools/time'
+import { getCoverage } from './queries/coverageReport'
 import {
   findKnownHexes,
   getAirframe,
@@ -10,26 +10,21 @@ import {
   listReceiverIds,
   loadOpenFlights,
   loadTypeCounts
-} from './queries/flights.js'
-import { getPlaybackWindow } from './queries/playback.js'
-import { getReport } from './queries/report.js'
-import {
-  countFlights,
-  countFlightsByDay,
-  countFlightsToday,
-  searchFlights
-} from './queries/search.js'
-import { listNewAirframeCards, listSightingCards } from './queries/sightingCards.js'
-import { countFlightsBefore, getStorageInfo } from './queries/storageInfo.js'
-import { listRecentAlerts, loadCooldowns } from './storage/alerts.js'
-import { setCoverageOrigin } from './storage/coverage.js'
-import { buildFlightId } from './storage/flightIds.js'
-import { getMetadata } from './storage/metadata.js'
-import { listPollingPeriods } from './storage/pollingPeriods.js'
-import { isCorruptionError } from './storage/sql.js'
-import { deleteFlight } from './writes/deletion.js'
+} from './queries/flights'
+import { getPlaybackWindow } from './queries/playback'
+import { getReport } from './queries/report'
+import { countFlights, countFlightsByDay, countFlightsToday, searchFlights } from './queries/search'
+import { listNewAirframeCards, listSightingCards } from './queries/sightingCards'
+import { countFlightsBefore, getStorageInfo } from './queries/storageInfo'
+import { listRecentAlerts, loadCooldowns } from './storage/alerts'
+import { setCoverageOrigin } from './storage/coverage'
+import { buildFlightId } from './storage/flightIds'
+import { getMetadata } from './storage/metadata'
+import { listPollingPeriods } from './storage/pollingPeriods'
+import { isCorruptionError } from './storage/sql'
+import { deleteFlight } from './writes/deletion'
 import { checkRetentionDue, deleteExpiredFlights } from './writes/retention'
-import { writeChanges } from './writes/writeChanges.js'
+import { writeChanges } from './writes/writeChanges'
 
 /**
  * The logbook's methods on a migrated `connection`. A method that is named after an imported

@@ -1,10 +1,10 @@
-export { archiveLogbook, deleteDemoLogbook, openLogbook } from './openLogbook.js'
-export { compactSearchText } from './storage/searchTerms.js'
-export { createBackup } from './transfer/backup.js'
-export { exportLogbookCsv } from './transfer/exportLogbookCsv.js'
+export { archiveLogbook, deleteDemoLogbook, openLogbook } from './openLogbook'
+export { compactSearchText } from './storage/searchTerms'
+export { createBackup } from './transfer/backup'
+export { exportLogbookCsv } from './transfer/exportLogbookCsv'
 export {
   cancelRestore,
   commitRestore,
   confirmRestoredSettings,
   stageRestore
-} from './transfer/restore.js'
+} from './transfer/restore'

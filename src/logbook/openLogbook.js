@@ -1,8 +1,8 @@
-import { createLogbook } from './createLogbook.js'
-import { getLogbookFileName, removeAbandonedFiles } from './storage/files.js'
-import { migrateDatabase, readFormat } from './storage/migrations.js'
-import { isCorruptionError } from './storage/sql.js'
-import { finishRestore, readRestoredSettings } from './transfer/restore.js'
+import { createLogbook } from './createLogbook'
+import { getLogbookFileName, removeAbandonedFiles } from './storage/files'
+import { migrateDatabase, readFormat } from './storage/migrations'
+import { isCorruptionError } from './storage/sql'
+import { finishRestore, readRestoredSettings } from './transfer/restore'
 
 async function prepareLogbook(options) {
   const { kind, version } = await readFormat(options.connection)

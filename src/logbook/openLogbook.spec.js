@@ -1,9 +1,9 @@
 import fs from 'node:fs'
 import path from 'node:path'
 
-import { setUpLogbook, writeFlights } from '../../dev/testing/logbookFixtures.js'
-import { archiveLogbook, deleteDemoLogbook } from './index.js'
-import { withConnection } from './storage/files.js'
+import { setUpLogbook, writeFlights } from '../../dev/testing/logbookFixtures'
+import { archiveLogbook, deleteDemoLogbook } from '.'
+import { withConnection } from './storage/files'
 
 const context = setUpLogbook()
 

@@ -1,6 +1,6 @@
 import { setUpReference } from '../../../dev/testing/referenceFixtures'
 import { DAY_MS, MINUTE_MS } from '../../tools/time'
-import { createTrafficSimulator, DEMO_HOME } from '../index'
+import { createTrafficSimulator, DEMO_HOME } from '..'
 import { planHistory } from './planHistory'
 
 const END_MS = Date.UTC(2027, 0, 11, 12)

@@ -2,7 +2,7 @@ import { createSimulatedClock } from '../../../dev/testing/createSimulatedClock'
 import { NOW_MS, setUpLogbook } from '../../../dev/testing/logbookFixtures'
 import { setUpReference } from '../../../dev/testing/referenceFixtures'
 import { HOUR_MS, MINUTE_MS } from '../../tools/time'
-import { createDemo, DEMO_HOME } from '../index'
+import { createDemo, DEMO_HOME } from '..'
 
 const context = setUpReference()
 

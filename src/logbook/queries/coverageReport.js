@@ -1,9 +1,9 @@
-import { COVERAGE_SECTOR_COUNT } from '../../tracking/index.js'
-import { loadSectorMaxima } from '../storage/coverage.js'
-import { listReceiverIds } from './flights.js'
-import { getRangeStartMs } from './localTime.js'
-import { findDisplayedStartMs } from './report.js'
-import { countHeardFlights } from './summaries.js'
+import { COVERAGE_SECTOR_COUNT, COVERAGE_SECTOR_WIDTH_DEG } from '../../tracking'
+import { loadSectorMaxima } from '../storage/coverage'
+import { listReceiverIds } from './flights'
+import { getRangeStartMs } from './localTime'
+import { findDisplayedStartMs } from './report'
+import { countHeardFlights } from './summaries'
 
 /**
  * @typedef {object} ReceiverCoverage
@@ -16,14 +16,12 @@ import { countHeardFlights } from './summaries.js'
  * @property {number} exclusiveFlightCount Flights that no other receiver heard.
  */
 
-const SECTOR_WIDTH_DEG = 360 / COVERAGE_SECTOR_COUNT
-
 function buildOutline(maxima) {
   const distancesNm = new Array(COVERAGE_SECTOR_COUNT).fill(0)
   if (maxima.length === 0) return { distancesNm, farthest: null, averageNm: null }
   for (const { sectorIndex, distanceNm } of maxima) distancesNm[sectorIndex] = distanceNm
   const distanceNm = Math.max(...distancesNm)
-  const bearingDeg = (distancesNm.indexOf(distanceNm) + 0.5) * SECTOR_WIDTH_DEG
+  const bearingDeg = (distancesNm.indexOf(distanceNm) + 0.5) * COVERAGE_SECTOR_WIDTH_DEG
   const averageNm = distancesNm.reduce((total, sectorNm) => total + sectorNm) / maxima.length
   return { distancesNm, farthest: { distanceNm, bearingDeg }, averageNm }
 }

@@ -1,5 +1,5 @@
-import { NOW_MS, setUpLogbook, writeFlights } from '../../../dev/testing/logbookFixtures.js'
-import { DAY_MS, HOUR_MS } from '../../tools/time.js'
+import { NOW_MS, setUpLogbook, writeFlights } from '../../../dev/testing/logbookFixtures'
+import { DAY_MS, HOUR_MS } from '../../tools/time'
 
 const context = setUpLogbook()
 

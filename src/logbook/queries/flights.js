@@ -1,8 +1,8 @@
-import { loadFlights, parseFlightRow } from '../storage/flightRows.js'
-import { loadSightings } from '../storage/sightings.js'
-import { LIST_PARAMETER } from '../storage/sql.js'
-import { ALL_RECEIVERS } from '../storage/summaryDefinitions.js'
-import { loadTracks } from '../storage/tracks.js'
+import { loadFlights, parseFlightRow } from '../storage/flightRows'
+import { loadSightings } from '../storage/sightings'
+import { LIST_PARAMETER } from '../storage/sql'
+import { ALL_RECEIVERS } from '../storage/summaryDefinitions'
+import { loadTracks } from '../storage/tracks'
 
 /** Resolves to the Flight with its `sightings` (Sighting[], oldest first), or null. */
 export async function getFlight(connection, flightId) {

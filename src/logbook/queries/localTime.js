@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays'
 import { startOfDay } from 'date-fns/startOfDay'
 
-import { DAY_MS } from '../../tools/time.js'
+import { DAY_MS } from '../../tools/time'
 
 const DAY_COUNTS = { '7d': 7, '30d': 30 }
 

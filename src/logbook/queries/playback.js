@@ -1,9 +1,9 @@
-import { HOUR_MS, SECOND_MS } from '../../tools/time.js'
-import { getFirstFlightId } from '../storage/flightIds.js'
-import { parseFlightRow } from '../storage/flightRows.js'
-import { listPollingPeriods } from '../storage/pollingPeriods.js'
-import { loadSightings } from '../storage/sightings.js'
-import { loadTracks } from '../storage/tracks.js'
+import { HOUR_MS, SECOND_MS } from '../../tools/time'
+import { getFirstFlightId } from '../storage/flightIds'
+import { parseFlightRow } from '../storage/flightRows'
+import { listPollingPeriods } from '../storage/pollingPeriods'
+import { loadSightings } from '../storage/sightings'
+import { loadTracks } from '../storage/tracks'
 
 // Equals the condition of the index longFlightByEnd. A shorter flight is found by its id.
 const LONG_FLIGHT_MS = 2 * HOUR_MS

@@ -3,8 +3,8 @@ import {
   NOW_MS,
   setUpLogbook,
   writeFlights
-} from '../../../dev/testing/logbookFixtures.js'
-import { DAY_MS, MINUTE_MS } from '../../tools/time.js'
+} from '../../../dev/testing/logbookFixtures'
+import { DAY_MS, MINUTE_MS } from '../../tools/time'
 
 const context = setUpLogbook()
 

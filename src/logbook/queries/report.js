@@ -1,14 +1,9 @@
-import { loadFlights } from '../storage/flightRows.js'
-import { listPollingPeriods } from '../storage/pollingPeriods.js'
-import { RECORD_SCORES } from '../storage/summaryDefinitions.js'
-import { getRangeStartMs } from './localTime.js'
-import {
-  countAirframes,
-  findRecordFlightId,
-  listTopCounts,
-  loadQuarterCounts
-} from './summaries.js'
-import { buildTimeBuckets } from './timeBuckets.js'
+import { loadFlights } from '../storage/flightRows'
+import { listPollingPeriods } from '../storage/pollingPeriods'
+import { RECORD_SCORES } from '../storage/summaryDefinitions'
+import { getRangeStartMs } from './localTime'
+import { countAirframes, findRecordFlightId, listTopCounts, loadQuarterCounts } from './summaries'
+import { buildTimeBuckets } from './timeBuckets'
 
 /**
  * @typedef {object} Report A flight counts once, at its `firstSeenAt`.

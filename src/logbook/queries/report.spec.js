@@ -1,7 +1,7 @@
 /** @jest-environment ./dev/testing/timeZoneEnvironment.js */
 /* global setTimeZone */
-import { NOW_MS, setUpLogbook, writeFlights } from '../../../dev/testing/logbookFixtures.js'
-import { HOUR_MS } from '../../tools/time.js'
+import { NOW_MS, setUpLogbook, writeFlights } from '../../../dev/testing/logbookFixtures'
+import { HOUR_MS } from '../../tools/time'
 
 const context = setUpLogbook()
 

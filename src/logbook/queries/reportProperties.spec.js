@@ -2,18 +2,18 @@
 /* global setTimeZone */
 import fc from 'fast-check'
 
-import { countReportDirectly, simplifyReport } from '../../../dev/testing/countReportDirectly.js'
-import { buildFlight, createInstallation } from '../../../dev/testing/logbookFixtures.js'
-import { DAY_MS, HOUR_MS } from '../../tools/time.js'
+import { countReportDirectly, simplifyReport } from '../../../dev/testing/countReportDirectly'
+import { buildFlight, createInstallation } from '../../../dev/testing/logbookFixtures'
+import { DAY_MS, HOUR_MS } from '../../tools/time'
 
-const arbitraryName = (prefix) => fc.option(fc.nat(12).map((index) => `${prefix}${index}`))
+const createNameArbitrary = (prefix) => fc.option(fc.nat(12).map((index) => `${prefix}${index}`))
 const arbitraryMeasure = fc.option(fc.nat(8))
 
 const arbitraryFields = fc.record({
   state: fc.constantFrom('open', 'closed', 'closed'),
-  callsign: arbitraryName('KLM'),
-  operator: arbitraryName('Operator '),
-  typeCode: arbitraryName('B7'),
+  callsign: createNameArbitrary('KLM'),
+  operator: createNameArbitrary('Operator '),
+  typeCode: createNameArbitrary('B7'),
   isSurfaceObject: fc.nat(9).map((value) => value === 9),
   receiverIds: fc.subarray(['rooftop', 'garage'], { minLength: 1 }),
   maxAltFt: arbitraryMeasure,

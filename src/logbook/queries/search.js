@@ -1,12 +1,12 @@
-import { getFirstFlightId } from '../storage/flightIds.js'
-import { parseFlightRow } from '../storage/flightRows.js'
+import { getFirstFlightId } from '../storage/flightIds'
+import { parseFlightRow } from '../storage/flightRows'
 import {
   buildFilterConditions,
   buildTextCondition,
   compactSearchText
-} from '../storage/searchTerms.js'
-import { getDayStartMs, getNextDayStartMs } from './localTime.js'
-import { countFlightsBetween } from './summaries.js'
+} from '../storage/searchTerms'
+import { getDayStartMs, getNextDayStartMs } from './localTime'
+import { countFlightsBetween } from './summaries'
 
 /**
  * @typedef {object} FlightFilter Every member is optional and may be null.

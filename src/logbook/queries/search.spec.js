@@ -5,7 +5,7 @@ import {
   NOW_MS,
   setUpLogbook,
   writeFlights
-} from '../../../dev/testing/logbookFixtures.js'
+} from '../../../dev/testing/logbookFixtures'
 
 const context = setUpLogbook()
 
@@ -100,20 +100,20 @@ test('a changed callsign replaces the earlier one', async () => {
 describe.each([null, '485f'])('with text %j', (text) => {
   const listTimes = async (options) =>
     (await context.logbook.searchFlights({ text, ...options })).map((flight) => flight.firstSeenAt)
-  const writeAt = (timesMs) =>
+  const writeFlightsAt = (timesMs) =>
     writeFlights(
       context.logbook,
       timesMs.map((firstSeenAt) => ({ firstSeenAt }))
     )
 
   test('pages are newest first, in any write order', async () => {
-    const flights = await writeAt([2000, 4000, 1000, 3000])
+    const flights = await writeFlightsAt([2000, 4000, 1000, 3000])
     expect(await listTimes({ limit: 2 })).toEqual([4000, 3000])
     expect(await listTimes({ limit: 2, beforeId: flights[3].id })).toEqual([2000, 1000])
   })
 
   test('a date range includes fromMs and excludes toMs', async () => {
-    await writeAt([NOW_MS - 1, NOW_MS, NOW_MS + 4999, NOW_MS + 5000])
+    await writeFlightsAt([NOW_MS - 1, NOW_MS, NOW_MS + 4999, NOW_MS + 5000])
     expect(await listTimes({ fromMs: NOW_MS, toMs: NOW_MS + 5000 })).toEqual([
       NOW_MS + 4999,
       NOW_MS
@@ -123,7 +123,7 @@ describe.each([null, '485f'])('with text %j', (text) => {
   test('a day header counts the matches from local midnight to midnight', async () => {
     const dayStartMs = new Date(2027, 0, 5).getTime()
     const dayEndMs = new Date(2027, 0, 6).getTime()
-    await writeAt([dayStartMs - 1, dayStartMs, dayEndMs - 1, dayEndMs])
+    await writeFlightsAt([dayStartMs - 1, dayStartMs, dayEndMs - 1, dayEndMs])
     const countsByDay = await context.logbook.countFlightsByDay({ text }, [dayEndMs - 1])
     expect(countsByDay).toEqual(new Map([[dayStartMs, 2]]))
   })

@@ -1,6 +1,6 @@
-import { loadFlights } from '../storage/flightRows.js'
-import { loadSightings } from '../storage/sightings.js'
-import { getDayStartMs, getNextDayStartMs } from './localTime.js'
+import { loadFlights } from '../storage/flightRows'
+import { loadSightings } from '../storage/sightings'
+import { getDayStartMs, getNextDayStartMs } from './localTime'
 
 /**
  * @typedef {object} FlightCard
@@ -22,8 +22,12 @@ import { getDayStartMs, getNextDayStartMs } from './localTime.js'
  */
 
 const SAMPLE_FLIGHT_COUNT = 2
-const END = Number.MAX_SAFE_INTEGER
-const FIRST_CURSOR = { at: END, flightId: END, groupsBeforeMs: END }
+const MAX_CURSOR_VALUE = Number.MAX_SAFE_INTEGER
+const FIRST_CURSOR = {
+  at: MAX_CURSOR_VALUE,
+  flightId: MAX_CURSOR_VALUE,
+  groupsBeforeMs: MAX_CURSOR_VALUE
+}
 
 const NOTABLE_SOURCE = 'sightingCard WHERE isOnlyNewAirframe = 0'
 const GROUPED_SOURCE = 'sightingCard WHERE isOnlyNewAirframe = 1'
@@ -55,7 +59,7 @@ async function listGroupEntries(connection, { fromMs, beforeMs, limit }) {
   return groups
 }
 
-function toCard({ at, flightId, group }, flights, sightings) {
+function buildCard({ at, flightId, group }, flights, sightings) {
   if (!group) {
     const flight = flights.get(flightId)
     return { type: 'flight', key: `${flightId}`, at, flight, sightings: sightings.get(flightId) }
@@ -80,7 +84,7 @@ async function buildPage(connection, entries, cursor, limit) {
     // A flight can be deleted between the queries.
     cards: pageEntries
       .filter(({ flightId, group }) => group || flights.has(flightId))
-      .map((entry) => toCard(entry, flights, sightings)),
+      .map((entry) => buildCard(entry, flights, sightings)),
     nextCursor: entries.length > limit ? nextCursor : null
   }
 }

@@ -1,10 +1,10 @@
-import { buildFlight, buildSighting, setUpLogbook } from '../../../dev/testing/logbookFixtures.js'
+import { buildFlight, buildSighting, setUpLogbook } from '../../../dev/testing/logbookFixtures'
 
 const context = setUpLogbook()
 
 const getLocalMs = (day, hour) => new Date(2027, 0, day, hour).getTime()
 
-async function writeSighted(callsign, at, kinds) {
+async function writeFlightWithSightings(callsign, at, kinds) {
   const flight = buildFlight(context.logbook, { callsign, firstSeenAt: at })
   const sightings = kinds.map((kind) => buildSighting(flight, kind))
   await context.logbook.write({ flights: [flight], sightings })
@@ -28,15 +28,15 @@ async function listAllPages(listPage, options) {
 }
 
 beforeEach(async () => {
-  await writeSighted('NEW1', getLocalMs(8, 9), ['newAirframe'])
-  await writeSighted('LOW1', getLocalMs(9, 7), ['lowPass'])
-  await writeSighted('NEW2', getLocalMs(9, 8), ['newAirframe'])
-  await writeSighted('NEW3', getLocalMs(10, 0), ['newAirframe'])
-  await writeSighted('RCH1', getLocalMs(10, 9), ['newAirframe', 'military', 'lowPass'])
-  await writeSighted('RCH2', getLocalMs(10, 9), ['military'])
-  await writeSighted('NEW4', getLocalMs(10, 10), ['newAirframe'])
-  await writeSighted('NEW5', getLocalMs(10, 11), ['newAirframe'])
-  await writeSighted('LOW2', getLocalMs(10, 12), ['lowPass'])
+  await writeFlightWithSightings('NEW1', getLocalMs(8, 9), ['newAirframe'])
+  await writeFlightWithSightings('LOW1', getLocalMs(9, 7), ['lowPass'])
+  await writeFlightWithSightings('NEW2', getLocalMs(9, 8), ['newAirframe'])
+  await writeFlightWithSightings('NEW3', getLocalMs(10, 0), ['newAirframe'])
+  await writeFlightWithSightings('RCH1', getLocalMs(10, 9), ['newAirframe', 'military', 'lowPass'])
+  await writeFlightWithSightings('RCH2', getLocalMs(10, 9), ['military'])
+  await writeFlightWithSightings('NEW4', getLocalMs(10, 10), ['newAirframe'])
+  await writeFlightWithSightings('NEW5', getLocalMs(10, 11), ['newAirframe'])
+  await writeFlightWithSightings('LOW2', getLocalMs(10, 12), ['lowPass'])
 })
 
 test.each([1, 2, 3, 30])(
@@ -80,8 +80,8 @@ test('a group lists the flights of its day', async () => {
   ])
 })
 
-test('a second kind takes a flight out of its group', async () => {
-  const flight = await writeSighted('NEW6', getLocalMs(10, 13), ['newAirframe'])
+test('a second kind removes a flight from its group', async () => {
+  const flight = await writeFlightWithSightings('NEW6', getLocalMs(10, 13), ['newAirframe'])
   await context.logbook.write({ sightings: [buildSighting(flight, 'emergency')] })
   const { cards } = await context.logbook.listSightingCards({ limit: 3 })
   expect(cards.map(describeCard)).toEqual(['NEW6', 'LOW2', '3 new: NEW5,NEW4'])

@@ -1,5 +1,5 @@
-import { getFirstFlightId } from '../storage/flightIds.js'
-import { countFlightsBetween } from './summaries.js'
+import { getFirstFlightId } from '../storage/flightIds'
+import { countFlightsBetween } from './summaries'
 
 /** Resolves to `{ sizeBytes, flightCount }`. Deletions do not reduce `sizeBytes`. */
 export async function getStorageInfo(connection) {

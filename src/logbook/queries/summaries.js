@@ -1,4 +1,4 @@
-import { getFirstFlightId, IDS_PER_DAY } from '../storage/flightIds.js'
+import { getFirstFlightId, IDS_PER_DAY } from '../storage/flightIds'
 import {
   ALL_RECEIVERS,
   COUNT_KEYS,
@@ -7,7 +7,7 @@ import {
   QUARTERS_PER_DAY,
   RECORD_SCORES,
   SCOPED_FLIGHT
-} from '../storage/summaryDefinitions.js'
+} from '../storage/summaryDefinitions'
 
 // Each function takes a selection, `{ receiverId, fromMs }`, which has no end. Its whole UTC days
 // come from the summary tables. The rest of the first day and the open flights are read directly.

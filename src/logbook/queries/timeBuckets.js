@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS } from '../../tools/time.js'
-import { QUARTER_HOUR_MS } from '../storage/summaryDefinitions.js'
-import { getDayStartMs, getNextDayStartMs } from './localTime.js'
+import { DAY_MS, HOUR_MS } from '../../tools/time'
+import { QUARTER_HOUR_MS } from '../storage/summaryDefinitions'
+import { getDayStartMs, getNextDayStartMs } from './localTime'
 
 const EMPTY_BUCKET = { flightCount: 0, loggedMs: 0, durationMs: 0 }
 

@@ -1,4 +1,4 @@
-import { buildRowStatements } from './sql.js'
+import { buildRowStatements } from './sql'
 
 const RECENT_ALERT_COUNT = 200
 

@@ -1,6 +1,6 @@
-import { getDistanceNm } from '../../tools/geo.js'
-import { buildMetadataStatements } from './metadata.js'
-import { buildRowStatements } from './sql.js'
+import { getDistanceNm } from '../../tools/geo'
+import { buildMetadataStatements } from './metadata'
+import { buildRowStatements } from './sql'
 
 // Every range ends at the present, so a sample matters only until a later sample of its sector is
 // at least as far. The table keeps just those samples: a few per sector, exact for any range.

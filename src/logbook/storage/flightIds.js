@@ -1,4 +1,4 @@
-import { DAY_MS, SECOND_MS } from '../../tools/time.js'
+import { DAY_MS, SECOND_MS } from '../../tools/time'
 
 // A flight id is the epoch second of `firstSeenAt` followed by six digits of a persistent sequence
 // number. Ids therefore sort by time, and a time range is an id range.

@@ -1,4 +1,4 @@
-import { LIST_PARAMETER } from './sql.js'
+import { LIST_PARAMETER } from './sql'
 
 /**
  * @typedef {object} Flight A missing value is null.

@@ -1,4 +1,4 @@
-import { buildRowStatements } from './sql.js'
+import { buildRowStatements } from './sql'
 
 /** Statements that insert `periods`, or extend the stored period with the same `startAt`. */
 export function buildPollingPeriodStatements(periods) {

@@ -1,4 +1,4 @@
-import { buildListStatements, buildRowStatements, groupByFlightId, LIST_PARAMETER } from './sql.js'
+import { buildListStatements, buildRowStatements, groupByFlightId, LIST_PARAMETER } from './sql'
 
 /**
  * @typedef {object} Sighting

@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '../../tools/time.js'
-import { getFirstFlightId, IDS_PER_DAY } from './flightIds.js'
+import { DAY_MS, MINUTE_MS } from '../../tools/time'
+import { getFirstFlightId, IDS_PER_DAY } from './flightIds'
 
 // Reports read summary tables of the closed flights, kept per scope and UTC day. The SQL fragments
 // here define those summaries for both the writer and the reader.
@@ -26,7 +26,7 @@ export const COUNT_KEYS = {
   type: 'IIF(isSurfaceObject, NULL, typeCode)'
 }
 
-/** The flight with the highest score holds a record. Of equal scores, the lowest id wins. */
+/** The flight with the highest score holds a record. Of equal scores, the lowest id is selected. */
 export const RECORD_SCORES = {
   farthest: 'IIF(isSurfaceObject, NULL, maxDistNm)',
   closest: 'IIF(isSurfaceObject, NULL, -minDistNm)',

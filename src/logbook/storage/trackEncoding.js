@@ -34,14 +34,14 @@ function createDeltaCodec() {
   }
 }
 
-/** Codes a coordinate as the difference from where its previous rate of change leads. */
+/** Codes a coordinate as the difference from its linear extrapolation. */
 function createCoordinateCodec() {
   let previous = 0
   let rate = 0
   const predictValue = (interval) =>
     previous + (Math.abs(interval) <= MAX_PREDICTED_INTERVAL ? Math.round(rate * interval) : 0)
 
-  function advanceTo(value, interval) {
+  function recordValue(value, interval) {
     rate = interval > 0 ? (value - previous) / interval : 0
     previous = value
   }
@@ -50,11 +50,11 @@ function createCoordinateCodec() {
     encode(degrees, interval) {
       const value = Math.round(degrees * UNITS_PER_DEGREE)
       const code = encodeZigzag(value - predictValue(interval))
-      advanceTo(value, interval)
+      recordValue(value, interval)
       return code
     },
     decode(code, interval) {
-      advanceTo(predictValue(interval) + decodeZigzag(code), interval)
+      recordValue(predictValue(interval) + decodeZigzag(code), interval)
       return previous / UNITS_PER_DEGREE
     }
   }

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
-import { buildTrackPoint, NOW_MS } from '../../../dev/testing/logbookFixtures.js'
-import { decodeTrack, encodeTrack } from './trackEncoding.js'
+import { buildTrackPoint, NOW_MS } from '../../../dev/testing/logbookFixtures'
+import { decodeTrack, encodeTrack } from './trackEncoding'
 
 const arbitraryPoint = fc.record({
   t: fc.oneof(fc.nat(60_000), fc.integer({ min: 0, max: 2 * NOW_MS })),

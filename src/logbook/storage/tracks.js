@@ -1,5 +1,5 @@
-import { buildListStatements, buildRowStatements, groupByFlightId, LIST_PARAMETER } from './sql.js'
-import { decodeTrack, encodeTrack } from './trackEncoding.js'
+import { buildListStatements, buildRowStatements, groupByFlightId, LIST_PARAMETER } from './sql'
+import { decodeTrack, encodeTrack } from './trackEncoding'
 
 /** Resolves to a Map from flight id to TrackPoint[], without the flights that have no point. */
 export async function loadTracks(connection, flightIds) {

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat'
 
-import { BACKUP_FILE_NAME, getLogbookFileName, withConnection } from '../storage/files.js'
-import { buildMetadataStatements } from '../storage/metadata.js'
+import { BACKUP_FILE_NAME, getLogbookFileName, withConnection } from '../storage/files'
+import { buildMetadataStatements } from '../storage/metadata'
 
 /**
  * Saves a snapshot of the open `logbook`, with `settings`, through the share sheet. Logging

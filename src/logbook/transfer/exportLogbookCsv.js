@@ -1,6 +1,6 @@
 import Papa from 'papaparse'
 
-import { convertToDisplayUnit, getUnitSymbol } from '../../tools/units.js'
+import { convertToDisplayUnit, getUnitSymbol } from '../../tools/units'
 
 const PAGE_SIZE = 500
 const BYTE_ORDER_MARK = '\ufeff'
@@ -8,7 +8,7 @@ const NEWLINE = '\r\n'
 
 // Papa Parse puts an apostrophe before text that matches; numbers are never changed. A spreadsheet
 // would run such text as a formula, or change it as a number, as with hex 4840e6 or 006012.
-const MISREAD_TEXT = /^(\s*[=+\-@]|[\t\r]|\d+e\d+$|0\d+$)/i
+const ESCAPED_TEXT_PATTERN = /^(\s*[=+\-@]|[\t\r]|\d+e\d+$|0\d+$)/i
 
 function listColumns({ units, receiverNames, removedReceiverName }) {
   const createMeasureColumn = (title, field, quantity, decimalCount) => [
@@ -42,7 +42,7 @@ function listColumns({ units, receiverNames, removedReceiverName }) {
 }
 
 function formatRows(rows) {
-  return Papa.unparse(rows, { newline: NEWLINE, escapeFormulae: MISREAD_TEXT }) + NEWLINE
+  return Papa.unparse(rows, { newline: NEWLINE, escapeFormulae: ESCAPED_TEXT_PATTERN }) + NEWLINE
 }
 
 async function appendFlights({ logbook, file, onProgress, signal, ...columnOptions }) {

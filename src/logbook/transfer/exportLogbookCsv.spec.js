@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 
-import { exportCsvText, setUpLogbook, writeFlights } from '../../../dev/testing/logbookFixtures.js'
-import { exportLogbookCsv } from '../index.js'
+import { exportCsvText, setUpLogbook, writeFlights } from '../../../dev/testing/logbookFixtures'
+import { exportLogbookCsv } from '..'
 
 const context = setUpLogbook()
 
@@ -17,7 +17,7 @@ const writeManyFlights = () =>
     Array.from({ length: 1250 }, () => ({}))
   )
 
-function exportTo(fileOverrides, options) {
+function startExport(fileOverrides, options) {
   const file = { append: jest.fn(), discard: jest.fn(), ...fileOverrides }
   const result = exportLogbookCsv({
     logbook: context.logbook,
@@ -73,14 +73,14 @@ test('labels a removed receiver', async () => {
 test('reports progress after each page', async () => {
   await writeManyFlights()
   const onProgress = jest.fn()
-  expect(await exportTo({}, { onProgress }).result).toEqual({ kind: 'ok', flightCount: 1250 })
+  expect(await startExport({}, { onProgress }).result).toEqual({ kind: 'ok', flightCount: 1250 })
   expect(onProgress.mock.calls).toEqual([[0.4], [0.8], [1]])
 })
 
 test('cancelling stops the export and discards the file', async () => {
   await writeManyFlights()
   const controller = new AbortController()
-  const { file, result } = exportTo(
+  const { file, result } = startExport(
     {},
     { signal: controller.signal, onProgress: () => controller.abort() }
   )
@@ -90,7 +90,7 @@ test('cancelling stops the export and discards the file', async () => {
 })
 
 test('a failed append discards the file', async () => {
-  const { file, result } = exportTo({ append: () => Promise.reject(new Error('ENOSPC')) })
+  const { file, result } = startExport({ append: () => Promise.reject(new Error('ENOSPC')) })
   await expect(result).rejects.toThrow('ENOSPC')
   expect(file.discard).toHaveBeenCalledTimes(1)
 })

@@ -1,8 +1,8 @@
-import { getStorageInfo } from '../queries/storageInfo.js'
-import { withConnection } from '../storage/files.js'
-import { getMetadata } from '../storage/metadata.js'
-import { migrateDatabase, readFormat } from '../storage/migrations.js'
-import { isCorruptionError } from '../storage/sql.js'
+import { getStorageInfo } from '../queries/storageInfo'
+import { withConnection } from '../storage/files'
+import { getMetadata } from '../storage/metadata'
+import { migrateDatabase, readFormat } from '../storage/migrations'
+import { isCorruptionError } from '../storage/sql'
 
 /**
  * @typedef {object} BackupContents

@@ -3,9 +3,9 @@ import {
   PICKED_FILE_NAME,
   STAGED_FILE_NAME,
   withConnection
-} from '../storage/files.js'
-import { getMetadata } from '../storage/metadata.js'
-import { inspectBackup } from './inspectBackup.js'
+} from '../storage/files'
+import { getMetadata } from '../storage/metadata'
+import { inspectBackup } from './inspectBackup'
 
 // The file name is the state of a restore: picked, staged once it is validated, then committed.
 const COMMITTED_FILE_NAME = 'restore-committed.sqlite'

@@ -9,10 +9,10 @@ import {
   saveBackup,
   setUpLogbook,
   writeFlights
-} from '../../../dev/testing/logbookFixtures.js'
-import { createNodeDatabase } from '../../../dev/node/createNodeDatabase.js'
-import { cancelRestore, commitRestore, confirmRestoredSettings, stageRestore } from '../index.js'
-import { withConnection } from '../storage/files.js'
+} from '../../../dev/testing/logbookFixtures'
+import { createNodeDatabase } from '../../../dev/node/createNodeDatabase'
+import { cancelRestore, commitRestore, confirmRestoredSettings, stageRestore } from '..'
+import { withConnection } from '../storage/files'
 
 const source = setUpLogbook()
 const target = setUpLogbook()
@@ -67,7 +67,7 @@ test('a restored logbook has its tracks and its search index', async () => {
   expect(await listCallsigns(logbook, 'klm')).toEqual(['KLM601'])
 })
 
-test('staging says what the backup holds', async () => {
+test('staging returns the contents of the backup', async () => {
   expect(await stageFile(backupPath)).toEqual({
     kind: 'ok',
     createdAt: NOW_MS,

@@ -1,6 +1,6 @@
-import { buildListStatements, LIST_PARAMETER } from '../storage/sql.js'
-import { buildCountRemovals, buildSearchRemovals } from './identityStatements.js'
-import { buildSummaryRemovals } from './summaryStatements.js'
+import { buildListStatements, LIST_PARAMETER } from '../storage/sql'
+import { buildCountRemovals, buildSearchRemovals } from './identityStatements'
+import { buildSummaryRemovals } from './summaryStatements'
 
 /** Statements that delete flights. Foreign keys delete their tracks and sightings. */
 export function buildFlightDeletions(flightIds) {

@@ -4,7 +4,7 @@ import {
   buildTrackPoint,
   setUpLogbook,
   writeFlights
-} from '../../../dev/testing/logbookFixtures.js'
+} from '../../../dev/testing/logbookFixtures'
 
 const context = setUpLogbook()
 
@@ -23,7 +23,7 @@ describe('deleteFlight', () => {
     expect((await logbook.listSightingCards({ kind: 'lowPass' })).cards).toEqual([])
   })
 
-  test('takes the flight out of its airframe', async () => {
+  test('removes the flight from the count and first time of its airframe', async () => {
     const [first] = await writeFlights(context.logbook, [
       { firstSeenAt: 1000 },
       { firstSeenAt: 9000 }

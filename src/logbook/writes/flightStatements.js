@@ -1,12 +1,12 @@
-import { toFlightRow } from '../storage/flightRows.js'
-import { buildListStatements, buildRowStatements, LIST_PARAMETER } from '../storage/sql.js'
+import { toFlightRow } from '../storage/flightRows'
+import { buildListStatements, buildRowStatements, LIST_PARAMETER } from '../storage/sql'
 import {
   buildCountRemovals,
   buildIdentityAdditions,
   buildSearchRemovals,
   IDENTITY_COLUMNS
-} from './identityStatements.js'
-import { buildSummaryAdditions, buildSummaryRemovals } from './summaryStatements.js'
+} from './identityStatements'
+import { buildSummaryAdditions, buildSummaryRemovals } from './summaryStatements'
 
 /** Resolves to a Map from id to the state and identity columns of the flights that exist. */
 export async function loadStoredRows(connection, flightIds) {

@@ -1,6 +1,6 @@
-import { buildIndexTerms } from '../storage/searchTerms.js'
-import { buildListStatements, buildRowStatements, LIST_PARAMETER } from '../storage/sql.js'
-import { HAS_AIRFRAME } from '../storage/summaryDefinitions.js'
+import { buildIndexTerms } from '../storage/searchTerms'
+import { buildListStatements, buildRowStatements, LIST_PARAMETER } from '../storage/sql'
+import { HAS_AIRFRAME } from '../storage/summaryDefinitions'
 
 // The search index, the airframes and the type frequency follow these columns of a flight,
 // including those of an open flight.
@@ -66,14 +66,14 @@ export function buildIdentityAdditions(flights) {
   ]
 }
 
-/** Takes flights out of the search index. */
+/** Removes flights from the search index. */
 export function buildSearchRemovals(flightIds) {
   return buildListStatements(flightIds, [
     `DELETE FROM flightSearch WHERE rowid IN ${LIST_PARAMETER}`
   ])
 }
 
-/** Takes flights out of the airframe and type counts. Runs before their rows change. */
+/** Removes flights from the airframe and type counts. Runs before their rows change. */
 export function buildCountRemovals(flightIds) {
   return buildListStatements(flightIds, [
     ...listCountSql(-1),

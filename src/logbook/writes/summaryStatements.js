@@ -1,5 +1,5 @@
-import { IDS_PER_DAY } from '../storage/flightIds.js'
-import { buildListStatements, LIST_PARAMETER } from '../storage/sql.js'
+import { IDS_PER_DAY } from '../storage/flightIds'
+import { buildListStatements, LIST_PARAMETER } from '../storage/sql'
 import {
   COUNT_KEYS,
   HAS_AIRFRAME,
@@ -7,7 +7,7 @@ import {
   QUARTERS_PER_DAY,
   RECORD_SCORES,
   SCOPED_FLIGHT
-} from '../storage/summaryDefinitions.js'
+} from '../storage/summaryDefinitions'
 
 const LISTED_FLIGHT = `${SCOPED_FLIGHT} WHERE id IN ${LIST_PARAMETER} AND state = 'closed'`
 const IS_REMAINING = `id NOT IN ${LIST_PARAMETER} AND state = 'closed'`

@@ -1,10 +1,10 @@
-import { buildAlertStatements } from '../storage/alerts.js'
-import { buildCoverageStatements } from '../storage/coverage.js'
-import { buildMetadataStatements } from '../storage/metadata.js'
-import { buildPollingPeriodStatements } from '../storage/pollingPeriods.js'
-import { buildSightingStatements } from '../storage/sightings.js'
-import { buildTrackStatements } from '../storage/tracks.js'
-import { buildFlightStatements, loadStoredRows } from './flightStatements.js'
+import { buildAlertStatements } from '../storage/alerts'
+import { buildCoverageStatements } from '../storage/coverage'
+import { buildMetadataStatements } from '../storage/metadata'
+import { buildPollingPeriodStatements } from '../storage/pollingPeriods'
+import { buildSightingStatements } from '../storage/sightings'
+import { buildTrackStatements } from '../storage/tracks'
+import { buildFlightStatements, loadStoredRows } from './flightStatements'
 
 /**
  * Stores `changes` in one transaction. The caller runs one write at a time.

@@ -5,7 +5,7 @@ import {
   NOW_MS,
   setUpLogbook,
   writeFlights
-} from '../../../dev/testing/logbookFixtures.js'
+} from '../../../dev/testing/logbookFixtures'
 
 const context = setUpLogbook()
 
@@ -129,7 +129,7 @@ describe('sightings', () => {
     expect((await context.logbook.getFlight(flight.id)).sightings).toMatchObject([{ value: 900 }])
   })
 
-  test('a flight that turns out to be a surface object loses its sightings', async () => {
+  test('a flight that becomes a surface object has its sightings deleted', async () => {
     const flight = buildFlight(context.logbook, { state: 'open' })
     const sightings = [buildSighting(flight, 'newAirframe')]
     await context.logbook.write({ flights: [flight], sightings })
