@@ -88,7 +88,7 @@ test('draws a track in the colour of each altitude band', async ({ openMap }) =>
     altFt,
     t: MAP_NOW_MS + index * 30000
   }))
-  await map.send(encodeTrackMessage(points))
+  await map.sendMessage(encodeTrackMessage(points))
   for (const { color } of [ALTITUDE_BANDS[0], ALTITUDE_BANDS[4]]) {
     await expect.poll(() => map.countPixels('#background', color)).toBeGreaterThan(500)
   }
@@ -101,15 +101,15 @@ test('draws the compass letters on the full-screen display', async ({ openMap })
 
 test('moves an aircraft between messages', async ({ openMap }) => {
   const map = await openMap({ options: CLOSE_VIEW })
-  await map.send(buildTrafficMessage([{ gsKt: 450 }]))
+  await map.sendMessage(buildTrafficMessage([{ gsKt: 450 }]))
   const [start] = await map.getIcons()
   await expect.poll(async () => (await map.getIcons())[0].x).toBeGreaterThan(start.x + 5)
 })
 
 test('draws nothing while paused', async ({ openMap }) => {
   const map = await openMap({ aircraft: [{ gsKt: 450 }], options: CLOSE_VIEW })
-  await map.send(encodeMessage(APP_MESSAGE.pause))
+  await map.sendMessage(encodeMessage(APP_MESSAGE.pause))
   const frameIndex = await map.getFrameIndex()
-  await map.send(buildTrafficMessage([NORTH_OF_HOME]))
+  await map.sendMessage(buildTrafficMessage([NORTH_OF_HOME]))
   expect(await map.getFrameIndex()).toBe(frameIndex)
 })

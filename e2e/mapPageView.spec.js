@@ -1,6 +1,6 @@
 import { MAP_HOME, buildTrafficMessage } from '../dev/testing/mapFixtures'
 import { APP_MESSAGE, encodeMessage } from '../src/mapPage/messages'
-import { SCREEN_CENTER, expect, expectNear, test } from './support/mapPageFixtures'
+import { SCREEN_CENTER, expect, matchNearPosition, test } from './support/mapPageFixtures'
 
 const SHEET_INSETS = { top: 100, right: 0, bottom: 444, left: 0 }
 // At this zoom, a pixel is 0.001373° of longitude.
@@ -53,19 +53,19 @@ test.describe('a tap', () => {
 
 test('centres Home in the area inside the insets', async ({ openMap }) => {
   const map = await openMap({ aircraft: [{}], options: { insets: SHEET_INSETS } })
-  expect(await map.getIcons()).toEqual([expectNear({ x: 195, y: 250 })])
+  expect(await map.getIcons()).toEqual([matchNearPosition({ x: 195, y: 250 })])
 })
 
 test('fits the first traffic when there is no Home', async ({ openMap }) => {
   const map = await openMap({ options: { home: null } })
-  await map.send(buildTrafficMessage([{ lat: -33.9, lon: 151.2 }]))
-  await expect.poll(map.getIcons).toEqual([expectNear(SCREEN_CENTER)])
+  await map.sendMessage(buildTrafficMessage([{ lat: -33.9, lon: 151.2 }]))
+  await expect.poll(map.getIcons).toEqual([matchNearPosition(SCREEN_CENTER)])
 })
 
 test('moves a selected aircraft out from under the sheet', async ({ openMap }) => {
   const map = await openMap({ aircraft: [{ lat: 33.7 }] })
   await map.setOptions({ selectedHex: 'a1b2c3', insets: SHEET_INSETS })
-  await expect.poll(map.getIcons).toEqual([expectNear({ x: 195, y: 250 })])
+  await expect.poll(map.getIcons).toEqual([matchNearPosition({ x: 195, y: 250 })])
 })
 
 test('draws both sides of the antimeridian', async ({ page, openMap }) => {
@@ -76,30 +76,30 @@ test('draws both sides of the antimeridian', async ({ page, openMap }) => {
   ]
   const map = await openMap({ aircraft, options })
   expect(await map.getIcons()).toEqual([
-    expectNear({ x: 104, y: 422 }),
-    expectNear({ x: 286, y: 422 })
+    matchNearPosition({ x: 104, y: 422 }),
+    matchNearPosition({ x: 286, y: 422 })
   ])
   await expect(page.locator('#map canvas').first()).toBeAttached()
 })
 
 test('keeps its centre when the screen rotates', async ({ page, openMap }) => {
   const map = await openMap({ aircraft: [{ lat: 34.5 }] })
-  await map.send(encodeMessage(APP_MESSAGE.moveTo, { lat: 34.5, lon: MAP_HOME.lon }))
-  await expect.poll(map.getIcons).toEqual([expectNear(SCREEN_CENTER)])
+  await map.sendMessage(encodeMessage(APP_MESSAGE.moveTo, { lat: 34.5, lon: MAP_HOME.lon }))
+  await expect.poll(map.getIcons).toEqual([matchNearPosition(SCREEN_CENTER)])
   await page.setViewportSize({ width: 844, height: 390 })
-  await expect.poll(map.getIcons).toEqual([expectNear({ x: 422, y: 195 })])
+  await expect.poll(map.getIcons).toEqual([matchNearPosition({ x: 422, y: 195 })])
 })
 
 test('draws again after a double-tap zoom', async ({ page, openMap }) => {
   const map = await openMap({ aircraft: [EAST_OF_HOME], options: PICKER_OPTIONS })
   await page.mouse.dblclick(SCREEN_CENTER.x, SCREEN_CENTER.y)
-  await expect.poll(map.getIcons).toEqual([expectNear({ x: 275, y: 422 })])
+  await expect.poll(map.getIcons).toEqual([matchNearPosition({ x: 275, y: 422 })])
 })
 
 test('draws at the new zoom after a pinch', async ({ page, openMap }) => {
   const map = await openMap({ aircraft: [EAST_OF_HOME], options: PICKER_OPTIONS })
   await pinchMap(page, 40, 120)
-  await expect.poll(map.getIcons).toEqual([expectNear({ x: 315, y: 422 })])
+  await expect.poll(map.getIcons).toEqual([matchNearPosition({ x: 315, y: 422 })])
 })
 
 test.describe('with reduced motion', () => {
@@ -116,14 +116,14 @@ test.describe('with reduced motion', () => {
   test('returns to Home at once on recenter', async ({ page, openMap }) => {
     const map = await openMap({ aircraft: [{}] })
     await dragMap(page, 100)
-    await map.send(encodeMessage(APP_MESSAGE.recenter))
-    expect(await map.getIcons()).toEqual([expectNear(SCREEN_CENTER)])
+    await map.sendMessage(encodeMessage(APP_MESSAGE.recenter))
+    expect(await map.getIcons()).toEqual([matchNearPosition(SCREEN_CENTER)])
   })
 
   test('stops following the selection after a drag', async ({ page, openMap }) => {
     const map = await openMap({ aircraft: [{}], options: { selectedHex: 'a1b2c3' } })
     await dragMap(page, 180)
-    await map.send(buildTrafficMessage([{}]))
-    expect(await map.getIcons()).toEqual([expectNear({ x: 375, y: 422 })])
+    await map.sendMessage(buildTrafficMessage([{}]))
+    expect(await map.getIcons()).toEqual([matchNearPosition({ x: 375, y: 422 })])
   })
 })

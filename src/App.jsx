@@ -20,7 +20,9 @@ import { Icon } from './ui'
 
 const PAPER_SETTINGS = { icon: (iconProps) => <Icon {...iconProps} /> }
 
-/** Loads the stored state, then runs the session. `loadState` is `loading`, `loaded` or `failed`. */
+/**
+ * Loads the stored state, then runs the session. `loadState` is `loading`, `loaded` or `failed`.
+ */
 function useRuntime(platform) {
   const [runtime, setRuntime] = useState(() => createRuntime(platform))
   const [loadState, setLoadState] = useState('loading')
@@ -40,11 +42,11 @@ function useRuntime(platform) {
     }
   }, [runtime, loadState])
 
-  return { ...runtime, loadState, reload: () => setRuntime(createRuntime(platform)) }
+  return { ...runtime, loadState, recreateRuntime: () => setRuntime(createRuntime(platform)) }
 }
 
 export function App({ platform }) {
-  const { i18n, store, session, loadState, reload } = useRuntime(platform)
+  const { i18n, store, session, loadState, recreateRuntime } = useRuntime(platform)
 
   function resetView() {
     store.dispatch(setSelectedHex(null))
@@ -55,7 +57,7 @@ export function App({ platform }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          {loadState === 'failed' && <RecoveryScreen resetErrorBoundary={reload} />}
+          {loadState === 'failed' && <RecoveryScreen resetErrorBoundary={recreateRuntime} />}
           {loadState === 'loaded' && (
             <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={resetView}>
               <PlatformContext value={platform}>

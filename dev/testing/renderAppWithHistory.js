@@ -6,7 +6,9 @@ import { renderApp } from './renderApp'
 import { pressByRole } from './screenActions'
 import { buildState } from './storedState'
 
-/** Returns `failQueries(pattern)`, which rejects the reads whose SQL matches, until null is passed. */
+/**
+ * Returns `failQueries(pattern)`, which rejects the reads whose SQL matches, until null is passed.
+ */
 function interceptQueries(database) {
   const { open } = database
   let failingPattern = null

@@ -4,7 +4,10 @@ import { renderApp } from './renderApp'
 import { pressButtons } from './screenActions'
 import { buildState } from './storedState'
 
-/** Opens Settings with one flight in the real logbook per age in `flightAgesDays`. Other options are settings. */
+/**
+ * Opens Settings with one flight in the real logbook per age in `flightAgesDays`. Other options are
+ * settings.
+ */
 export async function renderSettingsScreen({ flightAgesDays = [], device, ...settings } = {}) {
   const flights = flightAgesDays.map((ageDays) => ({ firstSeenAt: NOW_MS - ageDays * DAY_MS }))
   const app = await renderApp({

@@ -8,7 +8,9 @@ import { pressButton } from '../support/pageActions'
 
 const listNotifications = async (app) => (await app.getDevice()).notifications
 
-/** Adds a rule through the editor, while a receiver without registrations or types hears nothing. */
+/**
+ * Adds a rule through the editor, while a receiver without registrations or types hears nothing.
+ */
 async function openWithNewRule({ app, page }, kindName, textsByLabel = {}) {
   const receiver = await app.startReceiver({ dialect: 'specification', aircraft: [] })
   await app.open({ state: buildState({ receivers: [receiver] }) })

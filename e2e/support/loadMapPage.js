@@ -28,28 +28,28 @@ const DEFAULT_OPTIONS = {
 export async function loadMapPage(page, { os = 'android', directory = MAP_PAGE_DIRECTORY } = {}) {
   const messages = []
   let resolveReady
-  const ready = new Promise((resolve) => (resolveReady = resolve))
+  const readyPromise = new Promise((resolve) => (resolveReady = resolve))
   await page.exposeFunction('postMessageToApp', (text) => {
     messages.push(JSON.parse(text))
     resolveReady()
   })
   await page.addInitScript('window.ReactNativeWebView = { postMessage: postMessageToApp }')
   await page.goto(pathToFileURL(join(directory, 'index.html')).href)
-  await ready
+  await readyPromise
   const session = await page.context().newCDPSession(page)
 
   /** Delivers `text` as a script, as the WebView does, and resolves after the next frame. */
-  async function send(text) {
+  async function sendMessage(text) {
     const event = `new MessageEvent('message', { data: ${JSON.stringify(text)} })`
-    await session.send('Runtime.evaluate', {
+    await session.sendMessage('Runtime.evaluate', {
       expression: `${MESSAGE_TARGETS[os]}.dispatchEvent(${event}); ${NEXT_FRAME_EXPRESSION}`,
       awaitPromise: true
     })
   }
 
   function sendOptions(options) {
-    return send(encodeMessage(APP_MESSAGE.options, { ...DEFAULT_OPTIONS, ...options }))
+    return sendMessage(encodeMessage(APP_MESSAGE.options, { ...DEFAULT_OPTIONS, ...options }))
   }
 
-  return { messages, send, sendOptions }
+  return { messages, sendMessage, sendOptions }
 }

@@ -14,7 +14,7 @@ function getFractionDigitCount(quantity, units, displayValue) {
   return quantity === 'verticalRate' && units === 'metric' ? 1 : 0
 }
 
-/** The name by which the app calls an aircraft or a flight. */
+/** The display name of an aircraft or a flight. */
 export function getAircraftName({ callsign, registration, hex }) {
   return callsign ?? registration ?? hex.toUpperCase()
 }

@@ -73,7 +73,7 @@ describe('times', () => {
     [900_000, '15 min'],
     [3_599_000, '1 h'],
     [5_400_000, '1 h 30 min']
-  ])('words a duration of %d ms as %s', (durationMs, expected) => {
+  ])('formats a duration of %d ms as %s', (durationMs, expected) => {
     expect(buildFormatters().formatDuration(durationMs)).toBe(expected)
   })
 })

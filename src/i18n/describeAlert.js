@@ -11,7 +11,9 @@ export function describeAlertReason(alert, { t, formatters }) {
   })
 }
 
-/** What, where and how high, such as `RCH418 · C-17 · 4.2 nm NW · 3,200 ft`. Omits unknown parts. */
+/**
+ * What, where and how high, such as `RCH418 · C-17 · 4.2 nm NW · 3,200 ft`. Omits unknown parts.
+ */
 export function describeAlertAircraft(alert, { t, formatters, reference }) {
   const { typeCode, altFt, isOnGround } = alert
   const altitude = altFt !== null && formatters.formatWithUnit('altitude', altFt)

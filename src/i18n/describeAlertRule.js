@@ -8,7 +8,7 @@ export function describeAlertRule(rule, part, { t, formatters }) {
   })
 }
 
-/** The aircraft type or airline that the value of `rule` stands for, or `null`. */
+/** The aircraft type or airline that the value of `rule` identifies, or `null`. */
 export function getRuleValueName({ kind, value }, reference) {
   if (kind === 'type') return reference.getTypeName(value)
   if (kind !== 'callsignPrefix') return null

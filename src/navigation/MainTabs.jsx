@@ -10,7 +10,8 @@ import { TabFrame } from './components/TabFrame'
 
 const Tabs = createMaterialTopTabNavigator()
 
-// `TabFrame` draws the bar or the rail and stays mounted at every size, so the map survives rotation.
+// `TabFrame` draws the bar or the rail and stays mounted at every size, so the map survives
+// rotation.
 const renderFrame = (frameProps) => <TabFrame {...frameProps} />
 const renderNoTabBar = () => null
 

@@ -38,7 +38,7 @@ function useHasCurrentTraffic() {
 }
 
 /** Switching modes starts or stops real logging, so the user decides. */
-function offerModeSwitch(pressData, t) {
+function promptModeSwitch(pressData, t) {
   return (dispatch) => {
     function switchMode() {
       dispatch(updateSettings({ demo: pressData.mode === 'demo' }))
@@ -97,7 +97,7 @@ export function useAlertNavigation(navigation) {
     if (!isFromOtherMode && hex && !isLive && !hasCurrentTraffic) return
 
     dispatch(pressAlert(null))
-    if (isFromOtherMode) dispatch(offerModeSwitch(pressData, t))
+    if (isFromOtherMode) dispatch(promptModeSwitch(pressData, t))
     else if (!hex) navigation.navigate('Alerts', { view: 'recent' })
     else if (isLive) dispatch(openAircraft(hex, navigation))
     else dispatch(openFlight(flightId, { logbook: services.logbook, navigation, t }))

@@ -6,7 +6,9 @@ import { selectIsDemo } from '../store/settings'
 
 const RECORD_ROUTE_NAMES = ['FlightDetail', 'Playback']
 
-/** Removes the screens whose parameters refer to the other logbook when demo mode starts or ends. */
+/**
+ * Removes the screens whose parameters refer to the other logbook when demo mode starts or ends.
+ */
 export function useRecordScreenRemoval(navigation) {
   const isDemo = useSelector(selectIsDemo)
 

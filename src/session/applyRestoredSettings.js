@@ -2,7 +2,7 @@ import { confirmRestoredSettings } from '../logbook'
 import { isStatePersisted, parseBackupSettings, replaceStoredState } from '../store'
 
 /**
- * Puts the `restoredSettings` of `openLogbook` into the store. The logbook offers them again at
+ * Writes the `restoredSettings` of `openLogbook` into the store. The logbook returns them again at
  * each opening until they have been read back from persistent storage.
  */
 export async function applyRestoredSettings({ platform, store, persistor }, restoredSettings) {

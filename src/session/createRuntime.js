@@ -3,7 +3,7 @@ import { createStore } from '../store'
 import { showToast } from '../store/status'
 import { createSession } from './createSession'
 
-/** Everything that lives as long as the app: text, store and session. */
+/** The objects with the lifetime of the app: `i18n`, `store` and `session`. */
 export function createRuntime(platform) {
   const i18n = createI18n(platform.locale.getLanguageTag())
   const { store, persistor, loadPromise } = createStore({

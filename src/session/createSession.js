@@ -10,7 +10,10 @@ import { openServices } from './openServices'
 
 const CLOSED_SERVICES = { reference: null, pipeline: null, logbook: null, logbookProblem: null }
 
-/** The services are opened again when one of these values changes. Demo traffic is built around Home. */
+/**
+ * The services are opened again when one of these values changes. Demo traffic is built around
+ * Home.
+ */
 function selectMode(state) {
   const isDemo = selectIsDemo(state)
   return { isDemo, demoHome: isDemo ? selectHome(state) : null }
@@ -23,7 +26,7 @@ async function loadReference(database) {
   return { reference, connection }
 }
 
-/** Owns the pipeline and the logbook of the current mode, and keeps them in step with the store. */
+/** Owns the pipeline and the logbook of the current mode, and synchronises them with the store. */
 export function createSession({ platform, store, persistor, i18n }) {
   const { clock, database } = platform
   const runExclusively = pLimit(1)
@@ -80,7 +83,7 @@ export function createSession({ platform, store, persistor, i18n }) {
     })
   }
 
-  function followMode() {
+  function handleStoreChange() {
     const nextMode = selectMode(store.getState())
     if (shallowEqual(mode, nextMode)) return
     mode = nextMode
@@ -102,8 +105,11 @@ export function createSession({ platform, store, persistor, i18n }) {
     start() {
       mode = null
       referencePromise = loadReference(database)
-      unsubscribers = [observeDevice({ platform, store, persistor }), store.subscribe(followMode)]
-      followMode()
+      unsubscribers = [
+        observeDevice({ platform, store, persistor }),
+        store.subscribe(handleStoreChange)
+      ]
+      handleStoreChange()
     },
 
     stop() {
@@ -115,11 +121,16 @@ export function createSession({ platform, store, persistor, i18n }) {
       })
     },
 
-    /** Renames a logbook that cannot be opened and starts a new one. Resolves to its new file name. */
+    /**
+     * Renames a logbook that cannot be opened and starts a new one. Resolves to its new file name.
+     */
     archiveLogbook: () =>
       runWhileClosed(() => archiveLogbook({ database, clock, demo: mode.isDemo })),
 
-    /** Resolves to `read(logbook)` for the real logbook, also in demo mode. Rejects when it cannot be opened. */
+    /**
+     * Resolves to `read(logbook)` for the real logbook, also in demo mode. Rejects when it cannot
+     * be opened.
+     */
     readRealLogbook: (read) =>
       runExclusively(async () => {
         if (services.logbook && !services.isDemo) return read(services.logbook)

@@ -23,7 +23,7 @@ function selectPipelineConfiguration(state) {
 
 /**
  * Opens the logbook and runs the pipeline for real or demo traffic until `close`. From the moment
- * that `isCurrent()` is false, nothing passes between them and the store, so the modes never mix.
+ * that `isCurrent()` is false, they exchange no data with the store, which isolates the modes.
  */
 export async function openServices({
   platform,
@@ -60,24 +60,28 @@ export async function openServices({
       ? demo?.writeHistory({ logbook, settings: selectSettings(store.getState()) })
       : null
 
-  const ifCurrent = (callback) => (value) => isCurrent() && callback(value)
+  const guardCallback = (callback) => (value) => isCurrent() && callback(value)
 
   const pipeline = createPipeline({
     clock,
     fetch,
     reference,
     logbook: history?.logbook ?? logbook,
-    onTraffic: ifCurrent((aircraftList) => store.dispatch(publishAircraft(aircraftList))),
-    onReceiverStatuses: ifCurrent((statuses) => store.dispatch(publishReceiverStatuses(statuses))),
-    onAlerts: ifCurrent((alerts) => deliverAlerts({ alerts, platform, store, i18n, reference })),
+    onTraffic: guardCallback((aircraftList) => store.dispatch(publishAircraft(aircraftList))),
+    onReceiverStatuses: guardCallback((statuses) =>
+      store.dispatch(publishReceiverStatuses(statuses))
+    ),
+    onAlerts: guardCallback((alerts) =>
+      deliverAlerts({ alerts, platform, store, i18n, reference })
+    ),
     onLoggingChange: ({ cause }) => store.dispatch(updateStatus({ loggingPauseCause: cause }))
   })
 
-  const followAppState = (isAppActive) => (isAppActive ? pipeline.start() : pipeline.stop())
+  const handleAppState = (isAppActive) => (isAppActive ? pipeline.start() : pipeline.stop())
   const unsubscribers = [
-    observeStore(store, selectPipelineConfiguration, ifCurrent(pipeline.configure)),
-    observeStore(store, selectIsAppActive, ifCurrent(followAppState)),
-    // On iOS this is the only sign that the local network permission prompt has closed.
+    observeStore(store, selectPipelineConfiguration, guardCallback(pipeline.configure)),
+    observeStore(store, selectIsAppActive, guardCallback(handleAppState)),
+    // On iOS this is the only signal that the local network permission prompt has closed.
     platform.appState.subscribe((isAppActive) => isAppActive && pipeline.retry())
   ]
   const retention = logbook && scheduleRetention({ clock, logbook, store })

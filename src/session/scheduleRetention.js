@@ -1,10 +1,10 @@
 import { selectSettings } from '../store/settings'
 import { HOUR_MS, SECOND_MS } from '../tools/time'
 
-// The first check waits until the map has its traffic.
+// Keeps the first check from delaying the first polls.
 const FIRST_CHECK_DELAY_MS = 30 * SECOND_MS
 
-/** Offers the logbook an hourly chance to apply retention, which it takes once a day. */
+/** Calls `logbook.applyRetention` every hour; the logbook skips all but one call a day. */
 export function scheduleRetention({ clock, logbook, store }) {
   let timerId = clock.setTimeout(checkRetention, FIRST_CHECK_DELAY_MS)
 

@@ -19,7 +19,10 @@ export function selectStoredState(state) {
   return Object.fromEntries(STORED_SLICE_NAMES.map((name) => [name, state[name]]))
 }
 
-/** Whether `storage` holds the stored slices of `state`. `persistor.flush` also resolves after a failed write. */
+/**
+ * Whether `storage` holds the stored slices of `state`. `persistor.flush` also resolves after a
+ * failed write.
+ */
 export async function isStatePersisted(state, storage) {
   const storedState = (await getStoredState({ key: STORAGE_KEY, storage })) ?? {}
   return JSON.stringify(selectStoredState(storedState)) === JSON.stringify(selectStoredState(state))

@@ -7,8 +7,8 @@ import { ConfirmDialog } from './ConfirmDialog'
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP']
 
 /**
- * Asks before a back button or back gesture leaves a screen that `hasChanges`. To leave without the
- * question, as after saving, call `navigation.popTo` or `navigation.reset`.
+ * Requires confirmation before a back button or back gesture leaves a screen that `hasChanges`. To
+ * leave without the dialog, as after saving, call `navigation.popTo` or `navigation.reset`.
  */
 export function DiscardGuard({ hasChanges }) {
   const { t } = useTranslation()

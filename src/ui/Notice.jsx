@@ -8,7 +8,7 @@ import { IconTile } from './IconTile'
 
 const TONE_COLORS = { success: COLORS.success, warning: COLORS.warning, danger: COLORS.danger }
 
-/** A card that says what happened. `tone` is that of `Card`; `children` are its buttons. */
+/** A status card. `tone` is that of `Card`; `children` are its buttons. */
 export function Notice({ tone = 'raised', icon, title, message, detail, style, children }) {
   return (
     <Card tone={tone} style={[styles.card, style]}>

@@ -13,7 +13,10 @@ import { Card } from './Card'
 import { useLayout } from './hooks/useLayout'
 import { Icon } from './Icon'
 
-/** Shows while the permission is denied, or was never requested although rules exist, as after a restore. */
+/**
+ * Shows while the permission is denied, or was never requested although rules exist, as after a
+ * restore.
+ */
 export function NotificationsOffBanner() {
   const { t } = useTranslation()
   const dispatch = useDispatch()

@@ -6,17 +6,19 @@ import { getDistanceNm } from '../tools/geo'
 import { AppText } from './AppText'
 import { Silhouette } from './Silhouette'
 
-function getProgress({ origin, destination }, position) {
+function getFlownFraction({ origin, destination }, position) {
   if (!position || position.lat === null) return 0.5
   const flownNm = getDistanceNm(origin, position)
   return flownNm / (flownNm + getDistanceNm(position, destination))
 }
 
-/** Origin and destination, with an aircraft at the share of the route that `position` has flown. */
+/**
+ * Origin and destination, with an aircraft at the fraction of the route that `position` has flown.
+ */
 export function RouteLine({ route, position }) {
   const { t } = useTranslation()
   const { origin, destination } = route
-  const progress = getProgress(route, position)
+  const flownFraction = getFlownFraction(route, position)
   const label = t('common.route', {
     origin: origin.city ?? origin.code,
     destination: destination.city ?? destination.code
@@ -26,9 +28,9 @@ export function RouteLine({ route, position }) {
       <View style={styles.row}>
         <AppText variant="title">{origin.code}</AppText>
         <View style={styles.line}>
-          <View style={[styles.flown, { flex: progress }]} />
+          <View style={[styles.flown, { flex: flownFraction }]} />
           <Silhouette name="narrowbody" color={COLORS.text} size={20} trackDeg={90} />
-          <View style={[styles.remaining, { flex: 1 - progress }]} />
+          <View style={[styles.remaining, { flex: 1 - flownFraction }]} />
         </View>
         <AppText variant="title">{destination.code}</AppText>
       </View>

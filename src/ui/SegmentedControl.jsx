@@ -5,8 +5,8 @@ import { AppText, DENSE_MAX_FONT_SCALE } from './AppText'
 import { Touchable } from './Touchable'
 
 /**
- * `options` are `{ value, label, accessibilityLabel? }`. Segments are 40 dp in a 48 dp target.
- * In a row, set `fitsContent` or a `flexBasis`: Yoga otherwise gives the control the row's full width.
+ * `options` are `{ value, label, accessibilityLabel? }`. Segments are 40 dp in a 48 dp target. In a
+ * row, set `fitsContent` or a `flexBasis`: Yoga otherwise gives the control the row's full width.
  */
 export function SegmentedControl({ options, value, onChange, label, fitsContent = false, style }) {
   return (

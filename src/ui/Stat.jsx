@@ -15,7 +15,9 @@ export function Stat({ label, text, style, children, ...valueProps }) {
   )
 }
 
-/** Lays out `stats` (props of `Stat`, plus `columnSpan`) in three columns, or two with large text. */
+/**
+ * Lays out `stats` (props of `Stat`, plus `columnSpan`) in three columns, or two with large text.
+ */
 export function StatGrid({ stats }) {
   const columnCount = useLayout().hasLargeText ? 2 : 3
   return (

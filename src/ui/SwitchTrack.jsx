@@ -5,7 +5,10 @@ import { COLORS } from '../styles/tokens'
 
 const TIMING = { duration: 150 }
 
-/** The picture of a Material 3 switch. Its parent is the control and has the `switch` role. */
+/**
+ * The non-interactive view of a Material 3 switch. Its parent is the control and has the `switch`
+ * role.
+ */
 export function SwitchTrack({ isOn }) {
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [

@@ -1,7 +1,9 @@
 import { COLORS } from '../styles/tokens'
 import { AppText } from './AppText'
 
-/** A value followed by its smaller, muted unit. Spread the result of `formatMeasurement` into it. */
+/**
+ * A value followed by its smaller, muted unit. Spread the result of `formatMeasurement` into it.
+ */
 export function ValueText({ text, unit, variant = 'value', ...textProps }) {
   return (
     <AppText variant={variant} {...textProps}>

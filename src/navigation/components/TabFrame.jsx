@@ -10,7 +10,10 @@ import { COLORS, SIZES } from '../../styles/tokens'
 import { Logo, useLayout } from '../../ui'
 import { TabButton } from './TabButton'
 
-/** Surrounds the tabs with a bottom bar or, in a wide window, a rail. Each takes over the inset of its edge. */
+/**
+ * Surrounds the tabs with a bottom bar or, in a wide window, a rail. Each takes over the inset of
+ * its edge.
+ */
 export function TabFrame({ state, navigation, children }) {
   const insets = useSafeAreaInsets()
   const { isWide, isShort } = useLayout()

@@ -57,7 +57,7 @@ test('restoring replaces the logbook and the settings', async () => {
   expect((await readStoredSlice(app, 'settings')).units).toBe('metric')
 })
 
-test('cancelling the question changes nothing', async () => {
+test('cancelling the confirmation changes nothing', async () => {
   const app = await chooseFile(await createBackupFile())
 
   await pressButtons(app, 'Cancel')

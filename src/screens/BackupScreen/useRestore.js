@@ -17,7 +17,7 @@ async function stageBackup({ database, files }, onProgress) {
 
 /**
  * `state.step` is `idle`, `checking` with a `fraction`, `confirming` or `done` with the `backup`,
- * `replacing`, or `failed` with a `problem`. Nothing changes before `confirm`.
+ * `replacing`, or `failed` with a `problem`. Nothing changes before `confirmRestore`.
  */
 export function useRestore() {
   const platform = usePlatform()
@@ -32,7 +32,7 @@ export function useRestore() {
     else setState(backup.kind === 'cancelled' ? IDLE : { step: 'failed', problem: backup.kind })
   }
 
-  async function confirm() {
+  async function confirmRestore() {
     setState({ step: 'replacing' })
     // Opening the logbook again completes the restore and applies the settings.
     const nextState = await session
@@ -44,11 +44,11 @@ export function useRestore() {
     setState(nextState)
   }
 
-  function cancel() {
+  function dismissRestore() {
     setState(IDLE)
     // A file that cannot be removed now is removed at the next launch.
     cancelRestore(platform.database).catch(() => {})
   }
 
-  return { state, chooseFile, confirm, cancel }
+  return { state, chooseFile, confirmRestore, dismissRestore }
 }

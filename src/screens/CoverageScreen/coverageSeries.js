@@ -10,7 +10,7 @@ const EMPTY_COVERAGE = {
   exclusiveFlightCount: 0
 }
 
-/** Solid, dashed, dotted, then a dash and ever more dots, so that no two series need their colour. */
+/** A `strokeDasharray` unique to `seriesIndex`, so that series differ by more than colour. */
 function getDashPattern(seriesIndex) {
   if (seriesIndex < 3) return [undefined, '5 5', '0.1 4'][seriesIndex]
   return `8 4${' 0.1 4'.repeat(seriesIndex - 2)}`

@@ -11,7 +11,7 @@ test.each([
   expect(rings.map(({ distance }) => distance)).toEqual(expected)
 })
 
-test('a stored distance is placed against the rings of the displayed unit', () => {
+test('a stored distance is scaled to the rings of the displayed unit', () => {
   const { getRadius } = createPolarScale({ maxDistanceNm: 142, radius: 150, units: 'metric' })
 
   expect(getRadius(100)).toBeCloseTo(92.6)

@@ -21,26 +21,26 @@ export function findWeakestDirection({ distancesNm, flightCount }) {
     sumsNm[directionIndex % DIRECTIONS.length] += distanceNm
   })
   const minSumNm = Math.min(...sumsNm)
-  const isClearlyShorter = minSumNm < MAX_FRACTION_OF_MEAN * mean(sumsNm)
-  return isClearlyShorter ? DIRECTIONS[sumsNm.indexOf(minSumNm)] : null
+  const isBelowThreshold = minSumNm < MAX_FRACTION_OF_MEAN * mean(sumsNm)
+  return isBelowThreshold ? DIRECTIONS[sumsNm.indexOf(minSumNm)] : null
 }
 
 /** The hint for the plotted `seriesList`, or null when no series has a weakest direction. */
 export function describeWeakestDirections(seriesList, t) {
-  const findings = seriesList
+  const results = seriesList
     .map((series) => ({ name: series.name, direction: findWeakestDirection(series) }))
     .filter(({ direction }) => direction !== null)
-  if (findings.length === 0) return null
+  if (results.length === 0) return null
 
-  const describeFinding = (key, { name, direction }) =>
+  const describeResult = (key, { name, direction }) =>
     t(`reports.coverage.hint.${key}`, {
       name,
       direction: t(`reports.coverage.directions.${direction}`)
     })
-  const sharedCount = findings.filter(({ direction }) => direction === findings[0].direction).length
+  const sharedCount = results.filter(({ direction }) => direction === results[0].direction).length
   const sentences =
     sharedCount > 1 && sharedCount === seriesList.length
-      ? [describeFinding(sharedCount === 2 ? 'both' : 'all', findings[0])]
-      : findings.map((finding) => describeFinding('one', finding))
+      ? [describeResult(sharedCount === 2 ? 'both' : 'all', results[0])]
+      : results.map((result) => describeResult('one', result))
   return [...sentences, t('reports.coverage.hint.cause')].join(' ')
 }

@@ -19,7 +19,7 @@ export function useDiscovery() {
     controllerRef.current?.abort()
     controllerRef.current = new AbortController()
     const { signal } = controllerRef.current
-    const updateScan = (changes) => setScan((current) => ({ ...current, ...changes }))
+    const updateScan = (changes) => setScan((currentScan) => ({ ...currentScan, ...changes }))
 
     setScan(INITIAL_SCAN)
     const networkState = await network.getState()
@@ -31,7 +31,7 @@ export function useDiscovery() {
 
   function cancelScan() {
     controllerRef.current.abort()
-    setScan((current) => ({ ...current, phase: 'cancelled' }))
+    setScan((currentScan) => ({ ...currentScan, phase: 'cancelled' }))
   }
 
   useEffect(() => {

@@ -44,7 +44,7 @@ export function HomeLocationScreen({ navigation }) {
     if (isValid) mapRef.current?.moveTo(getMapView(values, { isPrecise: true }))
   }
 
-  const { locate, isLocating, failure } = useDeviceLocation(handleInputs)
+  const { requestPosition, isLocating, failure } = useDeviceLocation(handleInputs)
 
   function handleSave() {
     setIsSubmitted(true)
@@ -66,7 +66,7 @@ export function HomeLocationScreen({ navigation }) {
       mapRef={mapRef}
       view={getMapView(form.position, { isPrecise: storedHome !== null || form.hasChanges })}
       isLocating={isLocating}
-      onLocate={locate}
+      onLocate={requestPosition}
       onMove={form.setInputs}
       style={isLandscape ? [styles.sideMap, { marginBottom: insets.bottom + 8 }] : styles.topMap}
     />

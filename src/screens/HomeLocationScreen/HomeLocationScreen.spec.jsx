@@ -31,7 +31,7 @@ test('a moved pin takes the elevation of the nearest airport', async () => {
   expect(await saveHome(app)).toEqual({ ...DENVER, elevationFt: 5431 })
 })
 
-test('saving returns to the previous screen without a question', async () => {
+test('saving returns to the previous screen without a confirmation dialog', async () => {
   const app = await openHomeLocation()
 
   await dragMap(app, DENVER)

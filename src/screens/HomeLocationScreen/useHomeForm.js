@@ -11,7 +11,7 @@ import { getTrafficCenter } from './homePosition'
 // A smaller move corrects the pin of the same Home, which keeps its elevation.
 const SAME_HOME_MAX_DISTANCE_NM = 1
 
-/** Demo traffic flies around a sample location, so it says nothing about Home. */
+/** The stored Home, else the traffic centre. Demo traffic is centred on a sample location. */
 function selectInitialPosition(state) {
   const trafficCenter = selectIsDemo(state) ? null : getTrafficCenter(selectAllAircraft(state))
   return selectStoredHome(state) ?? trafficCenter

@@ -3,8 +3,8 @@ import { compactSearchText } from '../../logbook'
 const WORD_SEPARATOR = /[\s\-~/(),.]/
 
 /**
- * The first word prefix of `value` that `searchText`, or one of its words, matches: `{ start, end }`
- * or null. Case, accents, spaces and hyphens are ignored, as in the logbook's search.
+ * The first word prefix of `value` that `searchText`, or one of its words, matches: `{ start, end
+ * }` or null. Case, accents, spaces and hyphens are ignored, as in the logbook's search.
  */
 export function findSearchMatch(value, searchText) {
   if (!value || !searchText) return null

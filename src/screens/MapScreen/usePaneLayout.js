@@ -19,7 +19,8 @@ export function usePaneLayout() {
   const containerRef = useRef(null)
   const [origin, setOrigin] = useState({ x: 0, y: 0 })
 
-  // The rail is the only view to the left of the tab. Measuring `x` would include the pager's offset.
+  // The rail is the only view to the left of the tab. Measuring `x` would include the pager's
+  // offset.
   function measureOrigin({ nativeEvent: { layout } }) {
     containerRef.current?.measureInWindow((pagerX, y) => setOrigin({ x: width - layout.width, y }))
   }

@@ -5,7 +5,10 @@ import { usePlatform, useServices } from '../../session'
 import { HOUR_MS, MINUTE_MS } from '../../tools/time'
 import { useIsVisible, useLogbookQuery } from '../../ui'
 
-/** A playback from `startMs` that is open while the screen is visible, and paused after it was hidden. */
+/**
+ * A playback from `startMs` that is open while the screen is visible, and paused after it was
+ * hidden.
+ */
 export function usePlayback(startMs) {
   const { clock } = usePlatform()
   const { logbook } = useServices()

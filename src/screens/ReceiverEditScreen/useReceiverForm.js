@@ -20,12 +20,12 @@ function splitHostField(fields) {
 export function useReceiverForm(initialReceiver, otherReceivers) {
   const [initialFields] = useState(() => convertToFields(initialReceiver))
   const [fields, setFields] = useState(initialFields)
-  const [checkedFieldNames, setCheckedFieldNames] = useState([])
+  const [touchedFieldNames, setTouchedFieldNames] = useState([])
   const { receiver = null, errors = {} } = validateReceiver(fields, otherReceivers)
   const { address = null } = validateAddress(fields)
 
-  function checkFields(fieldNames) {
-    setCheckedFieldNames((names) => [...new Set([...names, ...fieldNames])])
+  function markFieldsTouched(fieldNames) {
+    setTouchedFieldNames((names) => [...new Set([...names, ...fieldNames])])
     if (fieldNames.includes('host')) setFields(splitHostField)
   }
 
@@ -34,19 +34,19 @@ export function useReceiverForm(initialReceiver, otherReceivers) {
     /** The valid `{ host, port, path }`, or null. */
     address,
     hasChanges: !shallowEqual(fields, initialFields),
-    checkFields,
-    getError: (fieldName) => (checkedFieldNames.includes(fieldName) && errors[fieldName]) || null,
+    markFieldsTouched,
+    getError: (fieldName) => (touchedFieldNames.includes(fieldName) && errors[fieldName]) || null,
     updateFields: (changes) => setFields((current) => convertToFields({ ...current, ...changes })),
 
     /** Shows the errors of the address. Returns the valid address, or null. */
     submitAddress() {
-      checkFields(ADDRESS_FIELD_NAMES)
+      markFieldsTouched(ADDRESS_FIELD_NAMES)
       return address
     },
 
     /** Shows every error. Returns the valid receiver, or null. */
     submitReceiver() {
-      checkFields(Object.keys(fields))
+      markFieldsTouched(Object.keys(fields))
       return receiver
     }
   }

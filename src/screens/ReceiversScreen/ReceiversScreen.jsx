@@ -107,7 +107,7 @@ function ReceiverList({ onOpenSettings }) {
           key={receiver.id}
           receiver={receiver}
           status={statuses[receiver.id]}
-          isSample={isDemo}
+          isDemo={isDemo}
         />
       ))}
       {isDemo && storedReceivers.length > 0 && (

@@ -3,7 +3,8 @@ import { startOfMonth } from 'date-fns/startOfMonth'
 import { startOfISOWeek } from 'date-fns/startOfISOWeek'
 import { startOfYear } from 'date-fns/startOfYear'
 
-// A bucket is an hour or a day of a Report, or a sum of days: `{ flightCount, loggedMs, durationMs }`.
+// A bucket is an hour or a day of a Report, or a sum of days: `{ flightCount, loggedMs, durationMs
+// }`.
 
 const MAX_DAY_COUNTS = { day: 31, week: 26 * 7, month: 4 * 366, year: Infinity }
 const GROUP_START_FUNCTIONS = {

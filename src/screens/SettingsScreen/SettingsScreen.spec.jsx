@@ -52,7 +52,7 @@ describe('retention', () => {
     return app
   }
 
-  test('shortening says how many flights will go', async () => {
+  test('shortening says how many flights will be deleted', async () => {
     await chooseRetention('30 days')
 
     expect(screen.getByText(/^2 older flights will be deleted/)).toBeOnTheScreen()
@@ -81,7 +81,7 @@ describe('retention', () => {
     expect((await readSettings(app)).retentionDays).toBeNull()
   })
 
-  test('lengthening needs no question', async () => {
+  test('lengthening needs no confirmation', async () => {
     const app = await chooseRetention('1 year', { retentionDays: 90 })
 
     expect((await readSettings(app)).retentionDays).toBe(365)

@@ -1,10 +1,10 @@
 import { findSighting } from '../components/sightingKinds'
 
-// The kinds that have a value, in the order in which they compete for the card.
+// The kinds that have a value, in descending priority.
 const VALUE_KINDS = ['emergency', 'closestApproach', 'lowPass', 'rareType']
 
 /**
- * The figure on a sighting card, as `{ text, unit, caption }`. A flight with several sightings
+ * The value on a sighting card, as `{ text, unit, caption }`. A flight with several sightings
  * shows that of `filterKind`, if it has a value.
  */
 export function describeKeyValue({ flight, sightings, filterKind, t, formatters }) {

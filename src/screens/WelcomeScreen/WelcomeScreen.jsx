@@ -18,11 +18,11 @@ export function WelcomeScreen({ navigation }) {
   const { isLandscape } = useLayout()
   const { scrollRef, onTargetLayout, scrollToTarget } = useScrollTarget()
   const [isAccepted, setIsAccepted] = useState(false)
-  const [hasTriedToContinue, setHasTriedToContinue] = useState(false)
+  const [isSubmitted, setIsSubmitted] = useState(false)
 
   /** Opens the tabs, with the screen `routeName` above them. */
   function handleContinue({ routeName, demo = false }) {
-    setHasTriedToContinue(true)
+    setIsSubmitted(true)
     if (!isAccepted) {
       scrollToTarget()
       return
@@ -52,7 +52,7 @@ export function WelcomeScreen({ navigation }) {
         <View onLayout={onTargetLayout} style={[styles.form, isLandscape && commonStyles.fill]}>
           <DisclaimerCard
             isAccepted={isAccepted}
-            hasError={hasTriedToContinue && !isAccepted}
+            hasError={isSubmitted && !isAccepted}
             onChange={setIsAccepted}
           />
           <HomeCard onEdit={() => navigation.navigate('HomeLocation')} />

@@ -50,7 +50,7 @@ test('"Locate me" sets Home and shows the elevation of the nearest airport', asy
   expect(screen.getByText('Elevation 5,431 ft')).toBeOnTheScreen()
 })
 
-test('a denied location leaves the pin on offer', async () => {
+test('a denied location still offers the pin', async () => {
   const app = await renderApp({ device: { locationPermission: 'denied' } })
 
   await pressButtons(app, 'Locate me')

@@ -18,9 +18,9 @@ export function useAirframeWatch({ hex, registration }) {
   )
   const isWatched = !isMuted && rules.some(({ enabled }) => enabled)
 
-  function offerUndo(messageKey, undo) {
+  function showUndoToast(messageKey, onUndo) {
     const message = t(messageKey, { name: registration ?? hex.toUpperCase() })
-    dispatch(showToast({ message, action: { label: t('common.undo'), onPress: undo } }))
+    dispatch(showToast({ message, action: { label: t('common.undo'), onPress: onUndo } }))
   }
 
   function restoreRules() {
@@ -33,7 +33,7 @@ export function useAirframeWatch({ hex, registration }) {
       rules[0] ?? createAlertRule({ kind: 'airframe', value: hex.toUpperCase(), registration })
     dispatch(setAirframeMuted({ hex, isMuted: false }))
     dispatch(saveAlertRule({ ...rule, enabled: true }))
-    offerUndo('alerts.watch.started', () => {
+    showUndoToast('alerts.watch.started', () => {
       if (rules.length === 0) dispatch(deleteAlertRule(rule.id))
       restoreRules()
       dispatch(setAirframeMuted({ hex, isMuted }))
@@ -42,7 +42,7 @@ export function useAirframeWatch({ hex, registration }) {
 
   function stopWatch() {
     rules.forEach(({ id }) => dispatch(deleteAlertRule(id)))
-    offerUndo('alerts.watch.stopped', restoreRules)
+    showUndoToast('alerts.watch.stopped', restoreRules)
   }
 
   return { isWatched, toggleWatch: isWatched ? stopWatch : startWatch }

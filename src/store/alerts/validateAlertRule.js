@@ -33,8 +33,8 @@ function validateValue(kind, text) {
 }
 
 /**
- * Validates `inputs`, whose numbers are as `validateNumber` takes them. Returns `{ fields, errors }`:
- * the condition and cooldown of the rule, or `null` and a failure by input name.
+ * Validates `inputs`, whose numbers are as `validateNumber` takes them. Returns `{ fields, errors
+ * }`: the condition and cooldown of the rule, or `null` and a failure by input name.
  */
 export function validateAlertRule(inputs, units) {
   const { kind } = inputs

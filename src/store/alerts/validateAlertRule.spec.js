@@ -1,7 +1,7 @@
 import { ALERT_RULE_KINDS } from '../../tracking'
 import { ALERT_RULE_INPUTS, haveSameCondition, validateAlertRule } from './validateAlertRule'
 
-const validate = (inputs) => validateAlertRule({ cooldownMin: 30, ...inputs }, 'imperial')
+const validateInputs = (inputs) => validateAlertRule({ cooldownMin: 30, ...inputs }, 'imperial')
 
 test('every rule kind of the tracker has inputs', () => {
   expect(Object.keys(ALERT_RULE_INPUTS)).toEqual(ALERT_RULE_KINDS)
@@ -14,7 +14,7 @@ test.each([
   ['callsignPrefix', 'klm 1', 'KLM1'],
   ['type', 'c-17', 'C17']
 ])('the %s value "%s" is stored as %s', (kind, value, expectedValue) => {
-  expect(validate({ kind, value }).fields.value).toBe(expectedValue)
+  expect(validateInputs({ kind, value }).fields.value).toBe(expectedValue)
 })
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
   ['callsignPrefix', 'KLM*', 'invalid'],
   ['type', '737-800', 'invalid']
 ])('the %s value "%s" is %s', (kind, value, errorKind) => {
-  expect(validate({ kind, value })).toEqual({
+  expect(validateInputs({ kind, value })).toEqual({
     fields: null,
     errors: { value: { kind: errorKind } }
   })
@@ -31,19 +31,19 @@ test.each([
 
 test('inputs that the kind does not use are cleared', () => {
   expect(
-    validate({ kind: 'overhead', value: 'KLM', altFt: 900, distanceNm: '1,5' }).fields
+    validateInputs({ kind: 'overhead', value: 'KLM', altFt: 900, distanceNm: '1,5' }).fields
   ).toEqual({ kind: 'overhead', value: null, altFt: null, distanceNm: 1.5, cooldownMin: 30 })
 })
 
 test('a cooldown of zero is rejected', () => {
-  expect(validate({ kind: 'military', cooldownMin: '0' }).errors).toEqual({
+  expect(validateInputs({ kind: 'military', cooldownMin: '0' }).errors).toEqual({
     cooldownMin: { kind: 'outOfRange', min: 1, max: 1440 }
   })
 })
 
 test('registrations that differ by a hyphen are the same condition', () => {
   const [firstRule, secondRule] = ['PH-BKO', 'PHBKO'].map(
-    (value) => validate({ kind: 'airframe', value }).fields
+    (value) => validateInputs({ kind: 'airframe', value }).fields
   )
   expect(haveSameCondition(firstRule, secondRule)).toBe(true)
 })

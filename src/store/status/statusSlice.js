@@ -8,7 +8,9 @@ const slice = createSlice({
     notificationPermission: 'undetermined',
     /** `diskFull` or `writeFailed` while logging is paused. */
     loggingPauseCause: null,
-    /** The data of a pressed notification, until the navigator has opened its aircraft or flight. */
+    /**
+     * The data of a pressed notification, until the navigator has opened its aircraft or flight.
+     */
     pressedAlert: null,
     toast: null
   },

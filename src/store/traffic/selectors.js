@@ -14,7 +14,9 @@ export const selectReceiverStatuses = (state) => state.traffic.receiverStatuses
 export const selectSelectedHex = (state) => state.traffic.selectedHex
 export const selectIsFullScreen = (state) => state.traffic.isFullScreen
 
-/** The receiver that the live screens are filtered by. `null` means all, also once it is deleted. */
+/**
+ * The receiver that the live screens are filtered by. `null` means all, also once it is deleted.
+ */
 export function selectFilterReceiver(state) {
   const { receiverFilterId } = state.traffic
   return selectActiveReceivers(state).find(({ id }) => id === receiverFilterId) ?? null
@@ -42,13 +44,17 @@ const selectHeardAircraft = createSnapshotSelector(
     receiver ? aircraftList.filter(({ heardBy }) => heardBy.includes(receiver.id)) : aircraftList
 )
 
-/** The aircraft that an offline filter receiver heard last. The tracker expires them after 180 s. */
+/**
+ * The aircraft that an offline filter receiver heard last. The tracker expires them after 180 s.
+ */
 function selectLastKnownAircraft(state) {
   const receiver = selectFilterReceiver(state)
   return receiver && state.traffic.lastKnownAircraftByReceiverId[receiver.id]
 }
 
-/** The aircraft of the receiver filter. While its receivers are unreachable, all of them are stale. */
+/**
+ * The aircraft of the receiver filter. While its receivers are unreachable, all of them are stale.
+ */
 export const selectFilteredAircraft = createSnapshotSelector(
   [selectHeardAircraft, selectLastKnownAircraft, selectIsUnreachable],
   (aircraftList, lastKnownAircraft, isUnreachable) =>

@@ -3,15 +3,15 @@ import { useState } from 'react'
 import { usePlatform } from '../../session'
 
 /**
- * `locate` asks for the device's position and awaits `onPosition({ lat, lon })`. `failure` is
- * `denied` or `unavailable` after a request that failed, and otherwise `null`.
+ * `requestPosition` asks for the device's position and awaits `onPosition({ lat, lon })`. `failure`
+ * is `denied` or `unavailable` after a request that failed, and otherwise `null`.
  */
 export function useDeviceLocation(onPosition) {
   const { location } = usePlatform()
   const [isLocating, setIsLocating] = useState(false)
   const [failure, setFailure] = useState(null)
 
-  async function locate() {
+  async function requestPosition() {
     setIsLocating(true)
     const { kind, lat, lon } = await location.getCurrentPosition()
     if (kind === 'ok') await onPosition({ lat, lon })
@@ -19,5 +19,5 @@ export function useDeviceLocation(onPosition) {
     setIsLocating(false)
   }
 
-  return { locate, isLocating, failure }
+  return { requestPosition, isLocating, failure }
 }

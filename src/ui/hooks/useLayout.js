@@ -5,7 +5,10 @@ const WIDE_MIN_WIDTH = 600
 const SHORT_MAX_HEIGHT = 480
 const LARGE_TEXT_MIN_SCALE = 1.3
 
-/** Size classes of the window. `isWide` covers tablets and phones in landscape; `isShort` only the latter. */
+/**
+ * Size classes of the window. `isWide` covers tablets and phones in landscape; `isShort` only the
+ * latter.
+ */
 export function useLayout() {
   const { width, height } = useSafeAreaFrame()
   const { fontScale } = useWindowDimensions()

@@ -2,7 +2,7 @@ import { useRef } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 
 /**
- * Brings a view, such as a field with an error, into sight. `scrollRef` is the `ref` of a
+ * Scrolls a view, such as a field with an error, into the viewport. `scrollRef` is the `ref` of a
  * `ScreenContent`, and `onTargetLayout` the `onLayout` of one of its direct children.
  */
 export function useScrollTarget() {

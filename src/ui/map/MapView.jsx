@@ -16,7 +16,7 @@ import { subscribeToTraffic } from './subscribeToTraffic'
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
 const NO_TRAFFIC_MESSAGE = encodeTrafficMessage({ aircraft: [], nowMs: 0 })
-const WORD_KEYS = ['attribution', 'military', 'squawk', 'ground', 'north', 'east', 'south', 'west']
+const LABEL_KEYS = ['attribution', 'military', 'squawk', 'ground', 'north', 'east', 'south', 'west']
 
 /**
  * The map page in its WebView. `insets` is the border covered by native views: `initialCenter`,
@@ -47,7 +47,7 @@ export function MapView({
   const { t } = useTranslation()
   const webViewRef = useRef(null)
   // The last position that the user or `moveTo` chose; a page that loads later starts there.
-  const chosenViewRef = useRef(null)
+  const requestedViewRef = useRef(null)
   const [webViewKey, setWebViewKey] = useState(0)
   // A new object after each load of the page, so that every effect below sends its message again.
   const [loadedPage, setLoadedPage] = useState(null)
@@ -62,7 +62,7 @@ export function MapView({
     home,
     units,
     languageTag,
-    words: Object.fromEntries(WORD_KEYS.map((key) => [key, t(`map.${key}`)])),
+    words: Object.fromEntries(LABEL_KEYS.map((key) => [key, t(`map.${key}`)])),
     insets: { ...NO_INSETS, ...insets },
     selectedHex,
     showsCompass,
@@ -74,35 +74,36 @@ export function MapView({
   usePageMessage(page, encodeMessage(APP_MESSAGE.trackMarker, { marker: trackMarker }))
   usePageMessage(page, coverageMessage)
   useEffect(() => {
-    if (page && trafficSource) return subscribeToTraffic(trafficSource, page.send)
-    page?.send(NO_TRAFFIC_MESSAGE)
+    if (page && trafficSource) return subscribeToTraffic(trafficSource, page.sendMessage)
+    page?.sendMessage(NO_TRAFFIC_MESSAGE)
   }, [page, trafficSource])
   usePageMessage(page, optionsMessage)
   usePageMessage(isVisible ? null : loadedPage, encodeMessage(APP_MESSAGE.pause))
 
   useImperativeHandle(ref, () => ({
     recenter() {
-      chosenViewRef.current = null
-      loadedPage?.send(encodeMessage(APP_MESSAGE.recenter))
+      requestedViewRef.current = null
+      loadedPage?.sendMessage(encodeMessage(APP_MESSAGE.recenter))
     },
     moveTo({ lat, lon, zoom }) {
-      chosenViewRef.current = { lat, lon, zoom }
-      loadedPage?.send(encodeMessage(APP_MESSAGE.moveTo, chosenViewRef.current))
+      requestedViewRef.current = { lat, lon, zoom }
+      loadedPage?.sendMessage(encodeMessage(APP_MESSAGE.moveTo, requestedViewRef.current))
     }
   }))
 
   function handleMessage(text) {
     const message = decodeMessage(text, PAGE_MESSAGE)
     if (message?.type === PAGE_MESSAGE.ready) {
-      const send = (appMessage) => webViewRef.current?.postMessage(appMessage)
-      if (chosenViewRef.current) send(encodeMessage(APP_MESSAGE.moveTo, chosenViewRef.current))
-      setLoadedPage({ send })
+      const sendMessage = (appMessage) => webViewRef.current?.postMessage(appMessage)
+      if (requestedViewRef.current)
+        sendMessage(encodeMessage(APP_MESSAGE.moveTo, requestedViewRef.current))
+      setLoadedPage({ sendMessage })
     } else if (message?.type === PAGE_MESSAGE.tap) {
       onSelect?.(message.hex)
       onTap?.()
     } else if (message?.type === PAGE_MESSAGE.move) {
       const { lat, lon, zoom } = message
-      chosenViewRef.current = { lat, lon, zoom }
+      requestedViewRef.current = { lat, lon, zoom }
       onCenterChange?.({ lat, lon })
     }
   }
@@ -133,7 +134,7 @@ export function MapView({
 /** Sends `text` whenever it or `page` changes, unless `page` is null. */
 function usePageMessage(page, text) {
   useEffect(() => {
-    page?.send(text)
+    page?.sendMessage(text)
   }, [page, text])
 }
 

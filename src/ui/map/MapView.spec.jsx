@@ -21,7 +21,7 @@ function createTrafficSource() {
       listeners.add(listener)
       return () => listeners.delete(listener)
     },
-    advance(stepMs) {
+    advanceTime(stepMs) {
       nowMs += stepMs
       listeners.forEach((listener) => listener())
     }
@@ -60,7 +60,7 @@ function renderMapView(initialProps) {
     trafficSource,
     webView,
     setProps: (props) => rerender(createElement(props)),
-    receive: (message) => act(() => webView.onMessage(JSON.stringify(message))),
+    receiveMessage: (message) => act(() => webView.onMessage(JSON.stringify(message))),
     takeMessages: () => messages.splice(0),
     takeTypes: () => messages.splice(0).map(({ type }) => type)
   }
@@ -68,7 +68,7 @@ function renderMapView(initialProps) {
 
 function renderLoadedMapView(props) {
   const view = renderMapView(props)
-  view.receive({ type: 'ready' })
+  view.receiveMessage({ type: 'ready' })
   view.takeMessages()
   return view
 }
@@ -76,20 +76,20 @@ function renderLoadedMapView(props) {
 describe('loading', () => {
   it('sends nothing before the page is ready', () => {
     const view = renderMapView()
-    view.trafficSource.advance(1000)
+    view.trafficSource.advanceTime(1000)
     expect(view.takeTypes()).toEqual([])
   })
 
   it('sends the whole state when the page is ready', () => {
     const view = renderMapView()
-    view.receive({ type: 'ready' })
+    view.receiveMessage({ type: 'ready' })
     expect(view.takeTypes()).toEqual(FULL_STATE_TYPES)
   })
 
   it('delivers a moveTo that was called before the page was ready', () => {
     const view = renderMapView()
     view.mapRef.current.moveTo({ lat: 1, lon: 2, zoom: 9 })
-    view.receive({ type: 'ready' })
+    view.receiveMessage({ type: 'ready' })
     expect(view.takeMessages()[0]).toEqual({ type: 'moveTo', lat: 1, lon: 2, zoom: 9 })
   })
 
@@ -101,9 +101,9 @@ describe('loading', () => {
 
   it('restores the position and the whole state in the new WebView', () => {
     const view = renderLoadedMapView()
-    view.receive({ type: 'move', lat: 1, lon: 2, zoom: 9 })
+    view.receiveMessage({ type: 'move', lat: 1, lon: 2, zoom: 9 })
     act(() => view.webView.onProcessGone())
-    view.receive({ type: 'ready' })
+    view.receiveMessage({ type: 'ready' })
     expect(view.takeTypes()).toEqual(['moveTo', ...FULL_STATE_TYPES])
   })
 })
@@ -111,20 +111,20 @@ describe('loading', () => {
 describe('traffic', () => {
   it('is sent without trails on an update', () => {
     const view = renderLoadedMapView()
-    view.trafficSource.advance(1000)
+    view.trafficSource.advanceTime(1000)
     expect(view.takeMessages()).toMatchObject([{ type: 'traffic', trailRows: null }])
   })
 
   it('causes no render', () => {
     const view = renderLoadedMapView()
     view.webView.renderCount = 0
-    act(() => view.trafficSource.advance(1000))
+    act(() => view.trafficSource.advanceTime(1000))
     expect(view.webView.renderCount).toBe(0)
   })
 
   it.each([-1000, 60000])('is sent with trails after a time step of %d ms', (stepMs) => {
     const view = renderLoadedMapView()
-    view.trafficSource.advance(stepMs)
+    view.trafficSource.advanceTime(stepMs)
     expect(view.takeMessages()).toMatchObject([{ type: 'traffic', trailRows: [[]] }])
   })
 
@@ -140,7 +140,7 @@ describe('visibility', () => {
     const view = renderLoadedMapView()
     view.setProps({ isVisible: false })
     view.setProps({ isVisible: false, selectedHex: 'a1b2c3' })
-    view.trafficSource.advance(1000)
+    view.trafficSource.advanceTime(1000)
     expect(view.takeTypes()).toEqual(['pause'])
   })
 
@@ -166,13 +166,18 @@ describe('props', () => {
 
   it('calls onSelect with the tapped aircraft', () => {
     const onSelect = jest.fn()
-    renderLoadedMapView({ onSelect }).receive({ type: 'tap', hex: 'a1b2c3' })
+    renderLoadedMapView({ onSelect }).receiveMessage({ type: 'tap', hex: 'a1b2c3' })
     expect(onSelect.mock.calls).toEqual([['a1b2c3']])
   })
 
   it('calls onCenterChange at the end of a gesture', () => {
     const onCenterChange = jest.fn()
-    renderLoadedMapView({ onCenterChange }).receive({ type: 'move', lat: 1, lon: 2, zoom: 9 })
+    renderLoadedMapView({ onCenterChange }).receiveMessage({
+      type: 'move',
+      lat: 1,
+      lon: 2,
+      zoom: 9
+    })
     expect(onCenterChange.mock.calls).toEqual([[{ lat: 1, lon: 2 }]])
   })
 })

@@ -3,11 +3,11 @@ import { encodeTrafficMessage } from '../../mapPage/messages'
 const MAX_CONTINUOUS_STEP_MS = 30000
 
 /**
- * Calls `send` with a traffic message now and after each update of `source`, and returns the
+ * Calls `sendMessage` with a traffic message now and after each update of `source`, and returns the
  * function that unsubscribes. The first message carries the trails, as does each one after the
  * time of `source` has jumped, because the page can extend its trails only in continuous time.
  */
-export function subscribeToTraffic(source, send) {
+export function subscribeToTraffic(source, sendMessage) {
   let previousNowMs = -Infinity
 
   function sendTraffic() {
@@ -15,7 +15,7 @@ export function subscribeToTraffic(source, send) {
     const stepMs = nowMs - previousNowMs
     const isContinuous = stepMs >= 0 && stepMs <= MAX_CONTINUOUS_STEP_MS
     previousNowMs = nowMs
-    send(
+    sendMessage(
       encodeTrafficMessage({
         aircraft: source.getAircraft(),
         nowMs,

@@ -25,7 +25,9 @@ function MatchCount({ rule }) {
   )
 }
 
-/** What `rule` will do and how many live aircraft match it. `rule` is `null` while it is invalid. */
+/**
+ * What `rule` will do and how many live aircraft match it. `rule` is `null` while it is invalid.
+ */
 export function RuleSummary({ kind, rule }) {
   const { t } = useTranslation()
   const formatters = useFormatters()

@@ -24,11 +24,11 @@ export function RecentAlertRow({ alert, isMuted }) {
   const { hex } = alert
   const name = getAircraftName(alert)
 
-  const unmute = () => dispatch(setAirframeMuted({ hex, isMuted: false }))
+  const unmuteAirframe = () => dispatch(setAirframeMuted({ hex, isMuted: false }))
 
-  function mute() {
+  function muteAirframe() {
     dispatch(setAirframeMuted({ hex, isMuted: true }))
-    const action = { label: t('common.undo'), onPress: unmute }
+    const action = { label: t('common.undo'), onPress: unmuteAirframe }
     dispatch(showToast({ message: t('alerts.recent.muted', { name }), action }))
   }
 
@@ -45,7 +45,7 @@ export function RecentAlertRow({ alert, isMuted }) {
           icon={isMuted ? 'bell-off' : 'bell-outline'}
           label={t(isMuted ? 'alerts.recent.unmute' : 'alerts.recent.mute', { name })}
           color={isMuted ? COLORS.warning : COLORS.textMuted}
-          onPress={isMuted ? unmute : mute}
+          onPress={isMuted ? unmuteAirframe : muteAirframe}
           style={styles.muteButton}
         />
       }

@@ -19,7 +19,7 @@ const MAX_ALERT_COUNT = 50
 
 const loadRecentAlerts = (logbook) => logbook.listRecentAlerts({ limit: MAX_ALERT_COUNT })
 
-/** The latest alerts, then every muted airframe, since its alerts leave the list in time. */
+/** The latest alerts, then every muted airframe, whose alerts may no longer be listed. */
 export function RecentAlerts({ onShowRules }) {
   const { t } = useTranslation()
   const { data: alerts, error, reload } = useLogbookQuery(loadRecentAlerts)

@@ -27,7 +27,7 @@ function RuleStatus({ rule: { kind, cooldownMin, lastFiredAt } }) {
     )
   }
 
-  function describeLastFiring() {
+  function describeLastFired() {
     if (lastFiredAt === null) return t('alerts.neverFired')
     const formatFiringTime = isSameDay(lastFiredAt, clock.getNowMs()) ? formatTime : formatDate
     return t('alerts.lastFired', { time: formatFiringTime(lastFiredAt) })
@@ -36,7 +36,7 @@ function RuleStatus({ rule: { kind, cooldownMin, lastFiredAt } }) {
   const duration = formatDuration(cooldownMin * MINUTE_MS)
   return (
     <AppText variant="caption">
-      {joinParts(t('alerts.cooldown', { duration }), describeLastFiring())}
+      {joinParts(t('alerts.cooldown', { duration }), describeLastFired())}
     </AppText>
   )
 }

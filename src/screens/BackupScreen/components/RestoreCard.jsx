@@ -9,7 +9,7 @@ import { RestoreDialog } from './RestoreDialog'
 export function RestoreCard() {
   const { t } = useTranslation()
   const { logbookProblem } = useServices()
-  const { state, chooseFile, confirm, cancel } = useRestore()
+  const { state, chooseFile, confirmRestore, dismissRestore } = useRestore()
   const { step, backup, problem, fraction = null } = state
 
   return (
@@ -39,7 +39,7 @@ export function RestoreCard() {
         <ProgressDialog title={t(`settings.backup.restore.${step}`)} fraction={fraction} />
       )}
       {step === 'confirming' && (
-        <RestoreDialog backup={backup} onConfirm={confirm} onDismiss={cancel} />
+        <RestoreDialog backup={backup} onConfirm={confirmRestore} onDismiss={dismissRestore} />
       )}
     </ActionCard>
   )

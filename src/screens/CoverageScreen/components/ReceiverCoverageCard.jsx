@@ -64,7 +64,8 @@ export function ReceiverCoverageCard({ series, isShown, onToggle }) {
 const styles = StyleSheet.create({
   card: { padding: 0, paddingBottom: 12, overflow: 'hidden' },
   header: { minHeight: SIZES.touchTarget, paddingHorizontal: SIZES.margin, paddingVertical: 4 },
-  // Not on `stats`: Yoga ignores the padding of a wrapping row when it resolves a percentage `minWidth`.
+  // Not on `stats`: Yoga ignores the padding of a wrapping row when it resolves a percentage
+  // `minWidth`.
   statsInset: { paddingLeft: SIZES.margin, paddingRight: 8 },
   stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
   stat: { flexGrow: 1, paddingRight: 4 }

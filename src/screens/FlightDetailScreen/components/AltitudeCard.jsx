@@ -16,31 +16,41 @@ import { ChartCursor } from './ChartCursor'
 const STEP_COUNT = 20
 const MIN_AXIS_CEILING = 500
 
-/** The scales of the chart. `yScale` takes altitudes in the displayed unit; `getY` takes a point. */
+/**
+ * The scales of the chart. `yScale` takes altitudes in the displayed unit; `getY` takes a point.
+ */
 function createChart(track, width, units) {
   const [lowestFt = null, highestFt = null] = extent(track, (point) => point.altFt)
-  const toDisplayed = (altFt) => convertToDisplayUnit(altFt ?? 0, 'altitude', units)
+  const convertAltitude = (altFt) => convertToDisplayUnit(altFt ?? 0, 'altitude', units)
   const xScale = scaleLinear(
     [track[0].t, track[track.length - 1].t],
     [PLOT_AREA.left, width - PLOT_AREA.rightMargin]
   ).clamp(true)
   const yScale = scaleLinear(
-    [0, Math.max(MIN_AXIS_CEILING, toDisplayed(highestFt))],
+    [0, Math.max(MIN_AXIS_CEILING, convertAltitude(highestFt))],
     [PLOT_AREA.bottom, PLOT_AREA.top]
   )
     .nice(Y_TICK_COUNT)
     .clamp(true)
-  return { lowestFt, highestFt, xScale, yScale, getY: ({ altFt }) => yScale(toDisplayed(altFt)) }
+  return {
+    lowestFt,
+    highestFt,
+    xScale,
+    yScale,
+    getY: ({ altFt }) => yScale(convertAltitude(altFt))
+  }
 }
 
-/** Altitude over time, with a scrubber at `timeMs`. `sample` is the aircraft's state at that time. */
+/**
+ * Altitude over time, with a scrubber at `timeMs`. `sample` is the aircraft's state at that time.
+ */
 export function AltitudeCard({ track, timeMs, sample, distanceNm, onScrub }) {
   const { t } = useTranslation()
   const { units, formatAltitude, formatMeasurement, formatTime, formatWithUnit } = useFormatters()
   const [width, setWidth] = useState(0)
   const chart = useMemo(() => createChart(track, width, units), [track, width, units])
   const [firstMs, lastMs] = chart.xScale.domain()
-  const readings = Object.entries({
+  const measurements = Object.entries({
     altitude: formatAltitude(sample),
     ...(sample.gsKt !== null && { speed: formatMeasurement('speed', sample.gsKt) }),
     ...(distanceNm !== null && { distance: formatMeasurement('distance', distanceNm) })
@@ -56,7 +66,7 @@ export function AltitudeCard({ track, timeMs, sample, distanceNm, onScrub }) {
   )
   const valueText = [
     formatTime(timeMs, { hasSeconds: true }),
-    ...readings.map(([, reading]) => joinMeasurement(reading))
+    ...measurements.map(([, measurement]) => joinMeasurement(measurement))
   ].join(', ')
 
   return (
@@ -72,8 +82,8 @@ export function AltitudeCard({ track, timeMs, sample, distanceNm, onScrub }) {
           >
             {t('history.chart.title')}
           </AppText>
-          {readings.map(([quantity, reading]) => (
-            <ValueText key={quantity} variant="label" {...reading} />
+          {measurements.map(([quantity, measurement]) => (
+            <ValueText key={quantity} variant="label" {...measurement} />
           ))}
         </View>
         <Scrubber

@@ -8,7 +8,9 @@ import { PLOT_AREA } from './AltitudePlot'
 
 const DOT_SIZE = 14
 
-/** The scrubber's line, dot and time, and the times at the ends of the axis that it does not cover. */
+/**
+ * The scrubber's line, dot and time, and the times at the ends of the axis that it does not cover.
+ */
 export function ChartCursor({ chart: { xScale, getY }, timeMs, sample, width }) {
   const { formatTime, uses24HourClock } = useFormatters()
   const { hasLargeText } = useLayout()

@@ -21,7 +21,7 @@ export function FlightSummary({ flight, airframe }) {
   const emergency = findSighting(sightings, 'emergency')
 
   const createStat = (key, props) => ({ label: t(`history.flight.${key}`), ...props })
-  const figures = [
+  const measurementStats = [
     createStat('closest', formatMeasurement('distance', flight.minDistNm)),
     createStat('maxAltitude', formatMeasurement('altitude', flight.maxAltFt)),
     createStat('minAltitude', formatMeasurement('altitude', flight.minAltFt)),
@@ -29,7 +29,7 @@ export function FlightSummary({ flight, airframe }) {
     createStat('duration', { text: formatDuration(flight.lastSeenAt - flight.firstSeenAt) }),
     createStat('flightCount', { text: airframe && formatNumber(airframe.flightCount) })
   ]
-  const identity = [
+  const identityStats = [
     createStat('registration', { text: flight.registration, ...IDENTIFIER_PROPS }),
     createStat('hex', { text: hex.toUpperCase(), ...IDENTIFIER_PROPS }),
     createStat('type', { text: reference.getTypeShortName(typeCode) ?? typeCode }),
@@ -50,9 +50,9 @@ export function FlightSummary({ flight, airframe }) {
           {hasBriefEmergency(sightings) && ` ${t('history.briefEmergency')}`}
         </AppText>
       )}
-      <StatGrid stats={figures} />
+      <StatGrid stats={measurementStats} />
       <View style={commonStyles.divider} />
-      <StatGrid stats={identity} />
+      <StatGrid stats={identityStats} />
       {flight.state === 'open' && <AppText variant="caption">{t('history.flight.open')}</AppText>}
     </Card>
   )

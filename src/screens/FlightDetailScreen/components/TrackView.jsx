@@ -22,8 +22,8 @@ import {
 } from '../../../ui'
 import { AltitudeCard } from './AltitudeCard'
 
-const MAP_HEIGHT_SHARE = 0.31
-const LEGEND_CLEARANCE = 28
+const MAP_HEIGHT_FRACTION = 0.31
+const LEGEND_INSET = 28
 
 /** The scrubber starts at the latest point of an open flight, else at the one nearest to Home. */
 function findInitialPoint(flight, track, home) {
@@ -52,7 +52,7 @@ export function TrackView({ flight, track, children }) {
 
   return (
     <View style={[commonStyles.fill, isWide && styles.sideBySide]}>
-      <View style={isWide ? commonStyles.fill : { height: height * MAP_HEIGHT_SHARE }}>
+      <View style={isWide ? commonStyles.fill : { height: height * MAP_HEIGHT_FRACTION }}>
         <MapView
           style={StyleSheet.absoluteFill}
           accessibilityLabel={t('history.flight.mapLabel', { name })}
@@ -60,7 +60,7 @@ export function TrackView({ flight, track, children }) {
           home={home}
           units={units}
           languageTag={languageTag}
-          insets={{ top: LEGEND_CLEARANCE, bottom: bottomInset }}
+          insets={{ top: LEGEND_INSET, bottom: bottomInset }}
           track={track}
           trackMarker={{ ...sample, silhouette: flight.silhouette }}
         />

@@ -9,7 +9,7 @@ import { FlightRow } from './FlightRow'
 
 const PAGE_SIZE = 50
 
-function toFeedItem(flight) {
+function createFeedItem(flight) {
   const sightings = flight.sightingKinds.map((kind) => ({ kind }))
   return { type: 'flight', key: `${flight.id}`, at: flight.firstSeenAt, flight, sightings }
 }
@@ -38,7 +38,7 @@ export function FlightList({ filter, isFiltered, onClearFilter }) {
   const loadPage = useCallback(
     async (logbook, beforeId) => {
       const flights = await logbook.searchFlights({ ...filter, beforeId, limit: PAGE_SIZE })
-      return { items: flights.map(toFeedItem), nextCursor: flights[PAGE_SIZE - 1]?.id ?? null }
+      return { items: flights.map(createFeedItem), nextCursor: flights[PAGE_SIZE - 1]?.id ?? null }
     },
     [filter]
   )

@@ -4,7 +4,9 @@ import { MISSING_VALUE } from '../../../i18n'
 import { COLORS } from '../../../styles/tokens'
 import { findSearchMatch } from '../findSearchMatch'
 
-/** Inline content of an `AppText`: `value`, with the prefix that `searchText` matches emphasised. */
+/**
+ * Inline content of an `AppText`: `value`, with the prefix that `searchText` matches emphasised.
+ */
 export function HighlightedText({ value, searchText, matchFontFamily }) {
   const match = findSearchMatch(value, searchText)
   if (!match) return value ?? MISSING_VALUE

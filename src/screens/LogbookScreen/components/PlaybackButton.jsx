@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { IconButton, useLogbookQuery } from '../../../ui'
 
-// The newest flights have only just appeared, which would leave nothing to play.
+// Starting at the newest flight would leave only seconds to play.
 const RECENT_FLIGHT_COUNT = 20
 
 /** Opens playback at the newest match of a filter, or shortly before the newest of all flights. */

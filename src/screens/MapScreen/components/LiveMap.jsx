@@ -26,7 +26,10 @@ const TOP_BAR_HEIGHT = SIZES.touchTarget + 16
 const COMPACT_MAX_HEIGHT = 400
 const WIDE_MIN_WIDTH = 620
 
-/** The live map under its controls. `listDirection` says where the traffic pane adjoins it, if at all. */
+/**
+ * The live map under its controls. `listDirection` says where the traffic pane adjoins it, if at
+ * all.
+ */
 export function LiveMap({ listDirection, style }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()

@@ -69,7 +69,7 @@ export function RadarDisplay({ mapTapCount }) {
     <View style={[styles.area, safeInsets, isLandscape && styles.landscapeArea]}>
       <View style={styles.mapColumn}>
         <View style={styles.topBar}>
-          {/* Screen readers cannot tap the map, so the name doubles as their exit button. */}
+          {/* Screen readers cannot tap the map, so the name has an accessibility action that exits. */}
           <View
             accessible
             accessibilityHint={exitAction.label}

@@ -13,7 +13,9 @@ import { NearbyAircraftRow } from './NearbyAircraftRow'
 
 const MAX_PASS_COUNT = 6
 
-/** "What was that?": the nearest passes of the last ten minutes, each of which opens in playback. */
+/**
+ * "What was that?": the nearest passes of the last ten minutes, each of which opens in playback.
+ */
 export function RecentPassesDialog({ onDismiss }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -21,7 +23,7 @@ export function RecentPassesDialog({ onDismiss }) {
   const { formatAge, formatWithUnit } = useFormatters()
   const home = useSelector(selectHome)
   const nowMs = useNowMs()
-  // Read once, so that rows do not move under the user's finger.
+  // Read once, so that rows are not reordered during a press.
   const [passes] = useState(() => pipeline?.listRecentPasses().slice(0, MAX_PASS_COUNT) ?? [])
   const emptyMessageKey = home ? 'live.recent.empty' : 'live.recent.needsHome'
 

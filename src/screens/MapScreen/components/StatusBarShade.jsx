@@ -5,7 +5,9 @@ import { MAP_COLORS } from '../../../styles/tokens'
 
 const FADE_HEIGHT = 24
 
-/** Darkens the map behind a status bar of `height`, so that map labels do not mix with its icons. */
+/**
+ * Darkens the map behind a status bar of `height`, so that map labels do not mix with its icons.
+ */
 export function StatusBarShade({ height }) {
   if (height === 0) return null
   return (

@@ -34,7 +34,10 @@ function CountBadge() {
   )
 }
 
-/** The receiver filter with its status, the names of receivers that are offline, and the aircraft count. */
+/**
+ * The receiver filter with its status, the names of receivers that are offline, and the aircraft
+ * count.
+ */
 export function StatusPill() {
   const { t } = useTranslation()
   const [isFilterOpen, setIsFilterOpen] = useState(false)

@@ -14,7 +14,7 @@ import { PlaybackAircraftCard } from './PlaybackAircraftCard'
 import { PlaybackControls } from './PlaybackControls'
 import { PlaybackNotice } from './PlaybackNotice'
 
-const LEGEND_CLEARANCE = 44
+const LEGEND_INSET = 44
 const AIRCRAFT_ZOOM = 8.3
 
 /** A view around the aircraft `hex` in the current frame, or null when it is not there. */
@@ -56,7 +56,7 @@ export function PlaybackView({ startMs, initialHex }) {
           home={home}
           units={units}
           languageTag={languageTag}
-          insets={{ top: LEGEND_CLEARANCE }}
+          insets={{ top: LEGEND_INSET }}
           trafficSource={playback.trafficSource}
           selectedHex={selectedHex}
           onSelect={setSelectedHex}

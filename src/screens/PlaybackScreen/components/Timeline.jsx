@@ -16,7 +16,9 @@ const THUMB_SIZE = 20
 const BAR_HEIGHT = 8
 const CENTER_Y = SIZES.touchTarget / 2
 
-/** The scrubber of one hour: solid where the app was logging, dotted where not, faint in the future. */
+/**
+ * The scrubber of one hour: solid where the app was logging, dotted where not, faint in the future.
+ */
 export function Timeline({ playback, hour }) {
   const { t } = useTranslation()
   const { formatTime } = useFormatters()

@@ -44,13 +44,13 @@ export function ReceiverFields({ form }) {
       submitBehavior: nextFieldRef ? 'submit' : 'blurAndSubmit',
       onSubmitEditing: () => nextFieldRef?.current.focus(),
       onChangeText: (text) => form.updateFields({ [fieldName]: text }),
-      onBlur: () => form.checkFields([fieldName])
+      onBlur: () => form.markFieldsTouched([fieldName])
     }
   }
 
   function handleHostChange(host) {
     form.updateFields({ host })
-    if (host.length - form.fields.host.length >= PASTE_MIN_LENGTH) form.checkFields(['host'])
+    if (host.length - form.fields.host.length >= PASTE_MIN_LENGTH) form.markFieldsTouched(['host'])
   }
 
   return (

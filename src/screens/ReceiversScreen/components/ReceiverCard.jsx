@@ -36,8 +36,10 @@ const STATUS_ICONS = {
 
 const INITIAL_STATUS = { status: 'connecting', lastMessageAt: null, aircraftCount: null }
 
-/** `isSample` marks a demo receiver, which cannot be edited, and `isPaused` a real one in demo mode. */
-export function ReceiverCard({ receiver, status = INITIAL_STATUS, isSample, isPaused }) {
+/**
+ * `isDemo` marks a demo receiver, which cannot be edited, and `isPaused` a real one in demo mode.
+ */
+export function ReceiverCard({ receiver, status = INITIAL_STATUS, isDemo, isPaused }) {
   const { t } = useTranslation()
   const { formatNumber, formatAge, formatDayAndTime } = useFormatters()
   const { hasLargeText } = useLayout()
@@ -76,8 +78,8 @@ export function ReceiverCard({ receiver, status = INITIAL_STATUS, isSample, isPa
   }
 
   const address = (
-    <AppText variant={isSample ? 'caption' : 'monoCaption'} style={styles.address}>
-      {isSample ? t('receivers.card.sampleTraffic') : formatHostAndPort(receiver)}
+    <AppText variant={isDemo ? 'caption' : 'monoCaption'} style={styles.address}>
+      {isDemo ? t('receivers.card.sampleTraffic') : formatHostAndPort(receiver)}
     </AppText>
   )
 
@@ -87,7 +89,7 @@ export function ReceiverCard({ receiver, status = INITIAL_STATUS, isSample, isPa
       role="group"
       aria-label={receiver.name}
       accessible={false}
-      onPress={isSample ? undefined : openEditor}
+      onPress={isDemo ? undefined : openEditor}
       style={styles.card}
     >
       <View style={styles.header}>
@@ -101,7 +103,7 @@ export function ReceiverCard({ receiver, status = INITIAL_STATUS, isSample, isPa
           </View>
           {!hasLargeText && address}
         </View>
-        {!isSample && (
+        {!isDemo && (
           <View style={styles.menu}>
             <ReceiverMenu receiver={receiver} onEdit={openEditor} onToggleEnabled={toggleEnabled} />
           </View>

@@ -13,7 +13,9 @@ import { TopLists } from './TopLists'
 export const TWO_COLUMN_MIN_WIDTH = 760
 const CHART_CARD_HEIGHT = 210
 
-/** The cards of a `report` with flights. While it is undefined, blank cards keep their positions. */
+/**
+ * The cards of a `report` with flights. While it is undefined, blank cards keep their positions.
+ */
 export function ReportContent({ report }) {
   const { t } = useTranslation()
   const navigation = useNavigation()

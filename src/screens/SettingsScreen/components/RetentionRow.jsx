@@ -19,7 +19,7 @@ function formatRetention(retentionDays, t) {
 }
 
 /** `flightCount` is `null` when the logbook cannot be read. */
-function ShorteningDialog({ retentionDays, flightCount, isDemo, ...dialogProps }) {
+function RetentionConfirmDialog({ retentionDays, flightCount, isDemo, ...dialogProps }) {
   const { t } = useTranslation()
   return (
     <ConfirmDialog
@@ -46,7 +46,7 @@ export function RetentionRow() {
   const { logbook } = useServices()
   const settings = useSelector(selectSettings)
   const [isChoosing, setIsChoosing] = useState(false)
-  const [shortening, setShortening] = useState(null)
+  const [pendingLimit, setPendingLimit] = useState(null)
 
   async function handleSelect(retentionDays) {
     setIsChoosing(false)
@@ -54,17 +54,17 @@ export function RetentionRow() {
       dispatch(updateSettings({ retentionDays }))
       return
     }
-    // The limit outlasts demo mode, so the question is always about the real logbook.
+    // The limit persists after demo mode, so the count is always that of the real logbook.
     const cutoffMs = clock.getNowMs() - retentionDays * DAY_MS
     const flightCount = await session
       .readRealLogbook((realLogbook) => realLogbook.countFlightsBefore(cutoffMs))
       .catch(() => null)
-    setShortening({ retentionDays, flightCount })
+    setPendingLimit({ retentionDays, flightCount })
   }
 
   function handleConfirm() {
-    const { retentionDays } = shortening
-    setShortening(null)
+    const { retentionDays } = pendingLimit
+    setPendingLimit(null)
     dispatch(updateSettings({ retentionDays }))
     logbook
       ?.applyRetention({ retentionDays, force: true })
@@ -89,12 +89,12 @@ export function RetentionRow() {
           onDismiss={() => setIsChoosing(false)}
         />
       )}
-      {shortening && (
-        <ShorteningDialog
-          {...shortening}
+      {pendingLimit && (
+        <RetentionConfirmDialog
+          {...pendingLimit}
           isDemo={settings.demo}
           onConfirm={handleConfirm}
-          onDismiss={() => setShortening(null)}
+          onDismiss={() => setPendingLimit(null)}
         />
       )}
     </>

@@ -23,14 +23,14 @@ function ThresholdField({ initialInput, onChangeText, ...fieldProps }) {
   return <NumberField input={input} onChangeText={handleChangeText} {...fieldProps} />
 }
 
-function ThresholdDialog({ kind, names, onClose }) {
+function ThresholdDialog({ kind, settingNames, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const settings = useSelector(selectSettings)
   const [edits, setEdits] = useState(null)
   const [isSubmitted, setIsSubmitted] = useState(false)
   const inputs = { ...settings, ...edits }
-  const { isValid, values, errors } = validateNumbers(inputs, names, settings.units)
+  const { isValid, values, errors } = validateNumbers(inputs, settingNames, settings.units)
 
   function handleSave() {
     setIsSubmitted(true)
@@ -52,7 +52,7 @@ function ThresholdDialog({ kind, names, onClose }) {
         </>
       }
     >
-      {names.map((name) => (
+      {settingNames.map((name) => (
         <ThresholdField
           key={name}
           name={name}
@@ -68,7 +68,10 @@ function ThresholdDialog({ kind, names, onClose }) {
   )
 }
 
-/** The limits of the sighting `kind`. `heightName` and `distanceName` are the names of settings. */
+/**
+ * The limits of the sighting `kind`. `heightName` and `distanceName` are the settingNames of
+ * settings.
+ */
 export function ThresholdRow({ kind, heightName, distanceName }) {
   const { t } = useTranslation()
   const { formatThreshold } = useFormatters()
@@ -89,7 +92,7 @@ export function ThresholdRow({ kind, heightName, distanceName }) {
       {isEditing && (
         <ThresholdDialog
           kind={kind}
-          names={[heightName, distanceName].filter(Boolean)}
+          settingNames={[heightName, distanceName].filter(Boolean)}
           onClose={() => setIsEditing(false)}
         />
       )}

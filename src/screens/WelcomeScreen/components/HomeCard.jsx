@@ -40,7 +40,7 @@ export function HomeCard({ onEdit }) {
   const session = useSession()
   const { hasLargeText } = useLayout()
   const home = useSelector(selectStoredHome)
-  const { locate, isLocating, failure } = useDeviceLocation(async (position) =>
+  const { requestPosition, isLocating, failure } = useDeviceLocation(async (position) =>
     dispatch(setHomePosition(position, await session.getReference()))
   )
   const isPinRequired = !home && failure === 'denied'
@@ -60,7 +60,7 @@ export function HomeCard({ onEdit }) {
             mode="text"
             label={t('settings.home.locate')}
             isLoading={isLocating}
-            onPress={locate}
+            onPress={requestPosition}
             style={styles.textButton}
           />
         )}

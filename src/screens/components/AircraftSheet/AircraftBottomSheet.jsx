@@ -13,7 +13,7 @@ import { AircraftSummary } from './AircraftSummary'
 import { NO_SHEET_COVER } from './SheetCoverContext'
 
 const HANDLE_HEIGHT = 24
-const HALF_OPEN_MAX_SHARE = 0.62
+const HALF_OPEN_MAX_FRACTION = 0.62
 // Starting values, replaced by the measured ones after the first layout.
 const ESTIMATED_SUMMARY_HEIGHT = 220
 const ESTIMATED_FOOTER_HEIGHT = 72
@@ -63,7 +63,7 @@ export function AircraftBottomSheet({
   const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT)
   const [footerHeight, setFooterHeight] = useState(ESTIMATED_FOOTER_HEIGHT)
   const halfOpenHeight = Math.round(
-    Math.min(HANDLE_HEIGHT + summaryHeight + footerHeight, windowHeight * HALF_OPEN_MAX_SHARE)
+    Math.min(HANDLE_HEIGHT + summaryHeight + footerHeight, windowHeight * HALF_OPEN_MAX_FRACTION)
   )
   const snapPoints = useMemo(() => [halfOpenHeight, '100%'], [halfOpenHeight])
 

@@ -54,13 +54,13 @@ describe('aircraft sheet', () => {
     expect(getSheet()).toHaveTextContent(/Altitude—Ground speed—.*Registration—.*Squawk—/)
   })
 
-  it('offers to set Home in place of the distance', async () => {
+  it('offers to set Home instead of the distance', async () => {
     await openSheet({ home: null })
 
     expect(getSheet()).toHaveTextContent(/From home—Set Home/)
   })
 
-  it('follows the aircraft', async () => {
+  it('updates with each poll', async () => {
     const app = await openSheet()
 
     app.receivers[0].setBehavior({ aircraft: [{ ...KLM, alt_baro: 8550 }] })

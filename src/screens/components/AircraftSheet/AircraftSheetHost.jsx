@@ -14,7 +14,10 @@ import { AircraftBottomSheet } from './AircraftBottomSheet'
 import { AircraftSidePanel } from './AircraftSidePanel'
 import { NO_SHEET_COVER, SheetCoverContext } from './SheetCoverContext'
 
-/** Shows the selected aircraft, and keeps its last state after it is removed and while the sheet closes. */
+/**
+ * Shows the selected aircraft, and keeps its last state after it is removed and while the sheet
+ * closes.
+ */
 function SelectedAircraft({ isOnMapTab, areaHeight, onCoverChange }) {
   const dispatch = useDispatch()
   const { isWide, isLandscape } = useLayout()
@@ -31,11 +34,11 @@ function SelectedAircraft({ isOnMapTab, areaHeight, onCoverChange }) {
   useBackHandler(isOpen, clearSelection)
 
   if (!lastAircraft) return null
-  const isGone = isOpen && !liveAircraft
+  const isRemoved = isOpen && !liveAircraft
   const Container = isWide && isLandscape ? AircraftSidePanel : AircraftBottomSheet
   return (
     <Container
-      aircraft={isGone ? markAsStale(lastAircraft) : lastAircraft}
+      aircraft={isRemoved ? markAsStale(lastAircraft) : lastAircraft}
       isOpen={isOpen}
       isOnMapTab={isOnMapTab}
       areaHeight={areaHeight}

@@ -95,7 +95,7 @@ export function MotionCard({ aircraft }) {
   )
 }
 
-// Minimum widths keep the columns still while their digits change.
+// Minimum widths prevent layout shifts while their digits change.
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, gap: 10 },
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, columnGap: 4 },

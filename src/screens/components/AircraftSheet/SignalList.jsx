@@ -11,21 +11,21 @@ import { SECOND_MS } from '../../../tools/time'
 import { AppText, ListCard, StatusDot, useLayout, useNowMs, ValueText } from '../../../ui'
 
 const BAR_COUNT = 12
-const WEAKEST_DBFS = -36
+const MIN_RSSI_DBFS = -36
 const RECENT_MAX_AGE_MS = 10 * SECOND_MS
 
-const SignalBars = memo(function SignalBars({ litCount }) {
+const SignalBars = memo(function SignalBars({ filledBarCount }) {
   return (
     <View style={styles.bars}>
       {Array.from({ length: BAR_COUNT }, (_, index) => (
-        <View key={index} style={[styles.bar, index < litCount && styles.litBar]} />
+        <View key={index} style={[styles.bar, index < filledBarCount && styles.filledBar]} />
       ))}
     </View>
   )
 })
 
-function getLitCount(rssi) {
-  return rssi === null ? 0 : Math.max(1, Math.round(BAR_COUNT * (1 - rssi / WEAKEST_DBFS)))
+function getFilledBarCount(rssi) {
+  return rssi === null ? 0 : Math.max(1, Math.round(BAR_COUNT * (1 - rssi / MIN_RSSI_DBFS)))
 }
 
 export function SignalList({ signals }) {
@@ -48,7 +48,7 @@ export function SignalList({ signals }) {
             </AppText>
             <AppText variant="caption">{formatAge(nowMs - seenAt)}</AppText>
           </View>
-          {!hasLargeText && <SignalBars litCount={getLitCount(rssi)} />}
+          {!hasLargeText && <SignalBars filledBarCount={getFilledBarCount(rssi)} />}
           <ValueText
             variant="label"
             text={rssi === null ? MISSING_VALUE : formatNumber(rssi, 1)}
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   },
   bars: { flexDirection: 'row', gap: 2 },
   bar: { width: 5, height: 14, borderRadius: 1.5, backgroundColor: COLORS.floatingBorder },
-  litBar: { backgroundColor: COLORS.textSecondary },
+  filledBar: { backgroundColor: COLORS.textSecondary },
   level: { minWidth: 70, textAlign: 'right' }
 })

@@ -7,7 +7,10 @@ const HORIZON_RADIUS = 30
 // A 45° sector that points north.
 const SECTOR_PATH = 'M0 0L-11.5 -27.7A30 30 0 0 1 11.5 -27.7Z'
 
-/** The sky seen from Home: the rim is the horizon, the centre is straight up, the dot is the aircraft. */
+/**
+ * The sky seen from Home: the rim is the horizon, the centre is straight up, the dot is the
+ * aircraft.
+ */
 export function SkyDial({ approach: { bearingDeg, elevationDeg, altFt }, size }) {
   const { t } = useTranslation()
   const color = getAltitudeColor(altFt)

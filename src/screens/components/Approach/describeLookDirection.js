@@ -1,6 +1,6 @@
 import { getCompassPoint } from '../../../tools/geo'
 
-// Near the zenith a small error of position turns the bearing around.
+// Near the zenith a small error of position reverses the bearing.
 const ZENITH_MIN_ELEVATION_DEG = 80
 
 /** Where to look at the moment of `approach`, such as `Look SW, 35° up`. */

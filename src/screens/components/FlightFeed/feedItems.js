@@ -23,7 +23,9 @@ export function insertDayHeaders(items) {
   return rows
 }
 
-/** Applies `flightsById`, whose values are results of `getFlight`. Null removes the flight's item. */
+/**
+ * Applies `flightsById`, whose values are results of `getFlight`. Null removes the flight's item.
+ */
 export function applyFlightUpdates(items, flightsById) {
   return items.flatMap((item) => {
     if (!flightsById.has(item.flight?.id)) return item

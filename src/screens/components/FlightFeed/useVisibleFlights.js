@@ -12,9 +12,9 @@ function listVisibleFlightIds(list) {
 }
 
 /**
- * While `isEnabled`, reads the flights in the viewport of the FlashList `listRef` again after commits
- * and after `reloadWhenIdle`. `flightsById` accumulates the results, with null for a deleted
- * flight.
+ * While `isEnabled`, reads the flights in the viewport of the FlashList `listRef` again after
+ * commits and after `reloadWhenIdle`. `flightsById` accumulates the results, with null for a
+ * deleted flight.
  */
 export function useVisibleFlights(listRef, isEnabled) {
   const [flightsById, setFlightsById] = useState(NO_FLIGHTS)

@@ -10,7 +10,9 @@ const SORT_VALUE_GETTERS = {
   distance: (aircraft) => aircraft.distanceNm
 }
 
-/** Returns a sorted copy: emergencies first, missing values last in either direction, ties by hex. */
+/**
+ * Returns a sorted copy: emergencies first, missing values last in either direction, ties by hex.
+ */
 export function sortAircraft(aircraftList, { column, isDescending }) {
   const getSortValue = SORT_VALUE_GETTERS[column]
   const direction = isDescending ? -1 : 1
@@ -25,7 +27,10 @@ export function sortAircraft(aircraftList, { column, isDescending }) {
   })
 }
 
-/** The sort after a press on `column`: the same column reverses; altitude and speed start highest first. */
+/**
+ * The sort after a press on `column`: the same column reverses; altitude and speed start highest
+ * first.
+ */
 export function getNextSort(sort, column) {
   if (sort.column === column) return { column, isDescending: !sort.isDescending }
   return { column, isDescending: column === 'altitude' || column === 'speed' }
