@@ -70,7 +70,6 @@ export const FONTS = {
   mono: 'RobotoMono-Regular',
   monoBold: 'RobotoMono-Bold',
   condensed: 'RobotoCondensed-Regular',
-  condensedMedium: 'RobotoCondensed-Medium',
   slab: 'RobotoSlab-Medium'
 }
 
