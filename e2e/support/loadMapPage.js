@@ -41,7 +41,7 @@ export async function loadMapPage(page, { os = 'android', directory = MAP_PAGE_D
   /** Delivers `text` as a script, as the WebView does, and resolves after the next frame. */
   async function sendMessage(text) {
     const event = `new MessageEvent('message', { data: ${JSON.stringify(text)} })`
-    await session.sendMessage('Runtime.evaluate', {
+    await session.send('Runtime.evaluate', {
       expression: `${MESSAGE_TARGETS[os]}.dispatchEvent(${event}); ${NEXT_FRAME_EXPRESSION}`,
       awaitPromise: true
     })
