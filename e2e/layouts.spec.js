@@ -1,12 +1,10 @@
 import { THREE_AIRCRAFT } from '../dev/mockReceiver/threeAircraft'
 import { buildState } from '../dev/testing/storedState'
+import { openWithReceivers } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { pressButton } from './support/pageActions'
+import { openTab, pressButton } from './support/pageActions'
 
-async function openWithTraffic(app, device) {
-  const roof = await app.startReceiver({ aircraft: THREE_AIRCRAFT })
-  await app.open({ state: buildState({ receivers: [roof] }), device })
-}
+const openWithTraffic = (app, device) => openWithReceivers(app, [THREE_AIRCRAFT], { device })
 
 const getSheet = (page) => page.getByRole('region', { name: 'Aircraft details' })
 const getMapBody = (page) => page.frameLocator('iframe').locator('body')
@@ -26,7 +24,7 @@ test('a half-folded phone ends the map at the hinge and lists traffic below it',
 
 test('rotating and folding keep the selection and the map page', async ({ app, page }) => {
   await openWithTraffic(app, { size: 'foldable', posture: 'tabletop' })
-  await page.getByRole('button', { name: /KLM1234 PH-KZD/ }).click()
+  await pressButton(page, /KLM1234 PH-KZD/)
   await getMapBody(page).evaluate((body) => body.setAttribute('data-original', 'true'))
 
   for (const changes of [
@@ -44,12 +42,12 @@ test('rotating and folding keep the selection and the map page', async ({ app, p
 
 test('the sheet closes and opens again for another aircraft', async ({ app, page }) => {
   await openWithTraffic(app)
-  await page.getByRole('tab', { name: 'Traffic' }).click()
-  await page.getByRole('button', { name: /KLM1234 PH-KZD/ }).click()
+  await openTab(page, 'Traffic')
+  await pressButton(page, /KLM1234 PH-KZD/)
   await pressButton(page, 'Close')
   await expect(getSheet(page)).toBeHidden()
 
-  await page.getByRole('button', { name: /UAL1974 N35260/ }).click()
+  await pressButton(page, /UAL1974 N35260/)
 
   await expect(getSheet(page).getByRole('heading', { name: 'UAL1974' })).toBeInViewport()
 })

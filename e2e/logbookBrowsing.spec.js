@@ -2,6 +2,7 @@ import { THREE_AIRCRAFT } from '../dev/mockReceiver/threeAircraft'
 import { writeHistory } from '../dev/testing/historyFixtures'
 import { buildState } from '../dev/testing/storedState'
 import { expect, test } from './support/fixtures'
+import { openTab, pressButton } from './support/pageActions'
 
 const FLIGHTS = Array.from({ length: 110 }, (_, index) => ({
   callsign: `TST${index}`,
@@ -17,7 +18,7 @@ async function openLogbook({ app, page }) {
     state: buildState({ receivers: [receiver] }),
     writeLogbook: writeHistory(Date.now(), FLIGHTS)
   })
-  await page.getByRole('tab', { name: 'Logbook' }).click()
+  await openTab(page, 'Logbook')
   await getRow(page, 'TST3').hover()
   return receiver
 }
@@ -53,7 +54,7 @@ test('a flight deleted from a later page leaves the list', async ({ app, page })
 
   await getRow(page, 'TST60').click()
   await page.getByRole('button', { name: 'Delete flight' }).click()
-  await page.getByRole('button', { name: 'Delete', exact: true }).click()
+  await pressButton(page, 'Delete')
 
   await expect(getRow(page, 'TST61')).toBeVisible()
   await expect(getRow(page, 'TST60')).toBeHidden()

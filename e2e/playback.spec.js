@@ -3,6 +3,7 @@ import { writeHistory } from '../dev/testing/historyFixtures'
 import { buildState } from '../dev/testing/storedState'
 import { createAlertRule } from '../src/store/alerts/createAlertRule'
 import { expect, test } from './support/fixtures'
+import { openTab } from './support/pageActions'
 import { listMapAircraft, recordMapTraffic } from './support/recordMapTraffic'
 
 async function openPlayback({ app, page }, rules) {
@@ -16,7 +17,7 @@ async function openPlayback({ app, page }, rules) {
       { callsign: 'DAL040', ageMin: 122, hasTrack: true }
     ])
   })
-  await page.getByRole('tab', { name: 'Sightings' }).click()
+  await openTab(page, 'Sightings')
   await page.getByRole('button', { name: 'Play back ASA118' }).click()
   return receiver
 }

@@ -1,6 +1,6 @@
 import { THREE_AIRCRAFT } from '../dev/mockReceiver/threeAircraft'
 import { expect, test } from './support/fixtures'
-import { pressButton } from './support/pageActions'
+import { acceptDisclaimer, openTab, pressButton } from './support/pageActions'
 
 // Discovery scans the subnet that the preview's network stand-in reports.
 const SCANNED_HOST_PATTERN = /^127\.0\.0\.\d+$/
@@ -8,11 +8,11 @@ const SCANNED_HOST_PATTERN = /^127\.0\.0\.\d+$/
 async function visitScreen(page, name, visitChildren) {
   await page.getByRole('button', { name }).first().click()
   await visitChildren?.()
-  await page.getByRole('button', { name: 'Back', exact: true }).click()
+  await pressButton(page, 'Back')
 }
 
 async function addReceiver(page, { host, port }) {
-  await page.getByRole('checkbox', { name: 'I understand' }).click()
+  await acceptDisclaimer(page)
   await pressButton(page, 'Locate me')
   await pressButton(page, 'Enter address')
   await page.getByRole('textbox', { name: 'Name' }).fill('Rooftop')
@@ -23,14 +23,13 @@ async function addReceiver(page, { host, port }) {
 }
 
 async function visitTabs(page) {
-  const openTab = (name) => page.getByRole('tab', { name }).click()
-  await openTab('Traffic')
-  await page.getByRole('button', { name: /KLM1234 PH-KZD/ }).click()
+  await openTab(page, 'Traffic')
+  await pressButton(page, /KLM1234 PH-KZD/)
   await visitScreen(page, 'Open in logbook', () => visitScreen(page, 'Play back'))
   await pressButton(page, 'Close')
-  await openTab('Sightings')
-  await openTab('Logbook')
-  await openTab('Reports')
+  await openTab(page, 'Sightings')
+  await openTab(page, 'Logbook')
+  await openTab(page, 'Reports')
   await visitScreen(page, 'Open coverage')
 }
 

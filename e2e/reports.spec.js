@@ -1,16 +1,14 @@
 import { THREE_AIRCRAFT } from '../dev/mockReceiver/threeAircraft'
-import { buildState } from '../dev/testing/storedState'
 import { COLORS } from '../src/styles/tokens'
 import { SECOND_MS } from '../src/tools/time'
+import { openWithReceivers } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { pressButton } from './support/pageActions'
+import { openTab, pressButton } from './support/pageActions'
 
 const [KLM, , SOUTHWEST] = THREE_AIRCRAFT
 
 async function recordTraffic(app, aircraftLists) {
-  const receivers = []
-  for (const aircraft of aircraftLists) receivers.push(await app.startReceiver({ aircraft }))
-  await app.open({ state: buildState({ receivers }) })
+  await openWithReceivers(app, aircraftLists)
   await app.advanceClock(10 * SECOND_MS, 2 * SECOND_MS)
 }
 
@@ -33,7 +31,7 @@ test('Reports counts the flights of a receiver and opens those of a top type', a
   page
 }) => {
   await recordTraffic(app, [THREE_AIRCRAFT])
-  await page.getByRole('tab', { name: 'Reports' }).click()
+  await openTab(page, 'Reports')
   await expect(page.getByText('Busiest hour')).toBeVisible()
   await expect(page.getByRole('button', { name: /^Highest/ })).toContainText('37,000 ft')
 
@@ -53,7 +51,7 @@ test('coverage of two receivers is recorded, plotted and drawn on the map', asyn
   await recordTraffic(app, [[KLM, SOUTHWEST], [KLM]])
   expect(await countMapPixels()).toBe(0)
 
-  await page.getByRole('tab', { name: 'Reports' }).click()
+  await openTab(page, 'Reports')
   await pressButton(page, /Open coverage$/)
   await expect(page.getByRole('img', { name: /^Polar plot/ })).toHaveAccessibleName(
     /Rooftop reaches 23\.1 nm to the NNW\. Garage reaches 12\.8 nm to the ENE\.$/
@@ -65,7 +63,7 @@ test('coverage of two receivers is recorded, plotted and drawn on the map', asyn
 
   await page.getByRole('switch', { name: /^Show outline on the map/ }).click()
   await pressButton(page, 'Back')
-  await page.getByRole('tab', { name: 'Map' }).click()
+  await openTab(page, 'Map')
 
   await expect.poll(countMapPixels).toBeGreaterThan(100)
 })

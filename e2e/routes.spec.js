@@ -1,5 +1,6 @@
 import { buildState } from '../dev/testing/storedState'
 import { expect, test } from './support/fixtures'
+import { openTab } from './support/pageActions'
 
 // The demo traffic depends on the time of day. Its highest aircraft include airliners in cruise.
 const CRUISING_AIRLINER_NAME = /^(AAL|ASA|DAL|SWA|UAL)\d+ /
@@ -13,7 +14,7 @@ test('the route of a demo airliner shows in its sheet and is stored on its fligh
   })
   const routeLine = page.getByLabel(/^From .+ to /).filter({ visible: true })
 
-  await page.getByRole('tab', { name: 'Traffic' }).click()
+  await openTab(page, 'Traffic')
   await page
     .getByRole('button', { name: CRUISING_AIRLINER_NAME })
     .filter({ hasNotText: 'No position' })

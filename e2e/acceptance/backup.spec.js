@@ -4,7 +4,7 @@ import { buildState } from '../../dev/testing/storedState'
 import { MINUTE_MS, SECOND_MS } from '../../src/tools/time'
 import { createAppDriver } from '../support/createAppDriver'
 import { expect, test } from '../support/fixtures'
-import { chooseFile, downloadFile, pressButton } from '../support/pageActions'
+import { acceptDisclaimer, chooseFile, downloadFile, pressButton } from '../support/pageActions'
 
 const exportCsv = async (page) => String(await downloadFile(page, /^Export as CSV/))
 
@@ -29,7 +29,7 @@ test('a backup restored into a fresh install gives the same CSV export', async (
   // A page of its own has its own storage.
   const freshPage = await browser.newPage()
   await createAppDriver(freshPage).open()
-  await freshPage.getByRole('checkbox', { name: 'I understand' }).click()
+  await acceptDisclaimer(freshPage)
   await pressButton(freshPage, 'Set up later')
   await pressButton(freshPage, 'Settings')
   await expect(freshPage.getByText(/^0 flights · /)).toBeVisible()

@@ -1,12 +1,10 @@
 import { SECOND_MS } from '../../src/tools/time'
+import { countRecords } from '../support/appActions'
 import { expect, test } from '../support/fixtures'
-import { pressButton } from '../support/pageActions'
+import { acceptDisclaimer, pressButton } from '../support/pageActions'
 import { listMapAircraft, recordMapTraffic } from '../support/recordMapTraffic'
 
 const BANNER_TEXT = 'Sample traffic, not from a receiver'
-const RECORD_COUNT_SQL = `
-  SELECT (SELECT COUNT(*) FROM flight) + (SELECT COUNT(*) FROM sighting)
-    + (SELECT COUNT(*) FROM airframe) AS recordCount`
 
 async function countMovedAircraft(page, earlierAircraft) {
   const laterAircraft = await listMapAircraft(page)
@@ -21,7 +19,7 @@ test('Acceptance check 11: the demo shows moving traffic, and deleting it leaves
 }) => {
   await recordMapTraffic(page)
   await app.open()
-  await page.getByRole('checkbox', { name: 'I understand' }).click()
+  await acceptDisclaimer(page)
   await pressButton(page, 'Try demo')
 
   await expect(page.getByText(BANNER_TEXT)).toBeVisible()
@@ -38,6 +36,6 @@ test('Acceptance check 11: the demo shows moving traffic, and deleting it leaves
   await expect(page.getByText('Demo records deleted')).toBeVisible()
   await expect(page.getByText(BANNER_TEXT)).toBeHidden()
   await expect(page.getByText(/^0 flights · /)).toBeVisible()
-  expect(await app.queryDatabase('demo-logbook.sqlite', RECORD_COUNT_SQL)).toBeNull()
-  expect(await app.queryDatabase('logbook.sqlite', RECORD_COUNT_SQL)).toEqual([{ recordCount: 0 }])
+  expect(await countRecords(app, 'demo-logbook.sqlite')).toBeNull()
+  expect(await countRecords(app, 'logbook.sqlite')).toBe(0)
 })

@@ -1,16 +1,17 @@
 import AIRFRAMES from '../../assets/reference/airframes.json'
 import { THREE_AIRCRAFT } from '../../dev/mockReceiver/threeAircraft'
-import { buildState, TEST_HOME } from '../../dev/testing/storedState'
+import { TEST_HOME } from '../../dev/testing/storedState'
 import { APP_MESSAGE, decodeTrack } from '../../src/mapPage/messages'
 import { MINUTE_MS, SECOND_MS } from '../../src/tools/time'
+import { countRecords, openWithReceivers } from '../support/appActions'
 import { expect, test } from '../support/fixtures'
+import { acceptDisclaimer, openTab, pressButton } from '../support/pageActions'
 import { findLastMapMessage, recordMapTraffic } from '../support/recordMapTraffic'
 
 const [KLM] = THREE_AIRCRAFT
 
 async function openWithAircraft(app, aircraft) {
-  const receiver = await app.startReceiver({ aircraft, dialect: 'specification' })
-  await app.open({ state: buildState({ receivers: [receiver] }) })
+  const [receiver] = await openWithReceivers(app, [aircraft], { dialect: 'specification' })
   return receiver
 }
 
@@ -19,19 +20,14 @@ test('Acceptance check 1: a fresh install has an empty Logbook and no records', 
   page
 }) => {
   await app.open()
-  await page.getByRole('checkbox', { name: 'I understand' }).click()
+  await acceptDisclaimer(page)
   await page.getByRole('button', { name: 'Enter address' }).click()
-  await page.getByRole('button', { name: 'Back', exact: true }).click()
+  await pressButton(page, 'Back')
 
-  await page.getByRole('tab', { name: 'Logbook' }).click()
+  await openTab(page, 'Logbook')
 
   await expect(page.getByText('No flights yet')).toBeVisible()
-  const rows = await app.queryDatabase(
-    'logbook.sqlite',
-    `SELECT (SELECT COUNT(*) FROM flight) + (SELECT COUNT(*) FROM sighting)
-       + (SELECT COUNT(*) FROM airframe) AS recordCount`
-  )
-  expect(rows).toEqual([{ recordCount: 0 }])
+  expect(await countRecords(app, 'logbook.sqlite')).toBe(0)
 })
 
 test('Acceptance check 4: an aircraft at 1500 ft over Home gives one Low pass sighting', async ({
@@ -41,7 +37,7 @@ test('Acceptance check 4: an aircraft at 1500 ft over Home gives one Low pass si
   await openWithAircraft(app, [{ ...KLM, lat: TEST_HOME.lat, lon: TEST_HOME.lon, alt_baro: 1500 }])
   const lowPassCards = page.getByRole('button', { name: /Low pass.*KLM1234/ })
 
-  await page.getByRole('tab', { name: 'Sightings' }).click()
+  await openTab(page, 'Sightings')
   await expect(lowPassCards).toContainText('at 0.0 nm')
   await app.advanceClock(30 * SECOND_MS, 3 * SECOND_MS)
 
@@ -57,8 +53,8 @@ test('Acceptance check 7: a flight closes after 10 min of silence and shows its 
 }) => {
   await recordMapTraffic(page)
   const receiver = await openWithAircraft(app, [KLM])
-  await page.getByRole('tab', { name: 'Logbook' }).click()
-  await page.getByRole('button', { name: /^KLM1234,/ }).click()
+  await openTab(page, 'Logbook')
+  await pressButton(page, /^KLM1234,/)
   for (const lon of [-118.11, -118.1]) {
     receiver.setBehavior({ aircraft: [{ ...KLM, lon }] })
     await app.advanceClock(10 * SECOND_MS, 5 * SECOND_MS)
@@ -86,12 +82,12 @@ test('Acceptance check 12: of 50 flights, a type code lists only its own and is 
     app,
     airframes.map(([hex], index) => ({ ...KLM, hex, flight: `TST${index}` }))
   )
-  await page.getByRole('tab', { name: 'Logbook' }).click()
+  await openTab(page, 'Logbook')
   await expect(page.getByText('50 flights').first()).toBeVisible()
 
   await page.getByRole('searchbox').fill('b738')
 
   await expect(page.getByRole('button', { name: /^TST\d+,/ })).toHaveText(Array(8).fill(/· B738/))
-  await page.getByRole('tab', { name: 'Reports' }).click()
+  await openTab(page, 'Reports')
   await expect(page.getByRole('button', { name: /^B738.*8 flights/ })).toBeVisible()
 })

@@ -1,27 +1,22 @@
 import { THREE_AIRCRAFT } from '../../dev/mockReceiver/threeAircraft'
-import { buildState } from '../../dev/testing/storedState'
 import { SECOND_MS } from '../../src/tools/time'
+import { openWithReceivers } from '../support/appActions'
 import { expect, test } from '../support/fixtures'
+import { openTab, pressButton } from '../support/pageActions'
 import { listMapAircraft, recordMapTraffic } from '../support/recordMapTraffic'
 
 const [KLM, UNITED, SOUTHWEST] = THREE_AIRCRAFT
 
-async function openWithReceivers({ app, page }, ...aircraftLists) {
-  const receivers = []
-  for (const aircraft of aircraftLists) receivers.push(await app.startReceiver({ aircraft }))
-  await recordMapTraffic(page)
-  await app.open({ state: buildState({ receivers }) })
-  return receivers
-}
+test.beforeEach(({ page }) => recordMapTraffic(page))
 
 test('Acceptance check 5: a hex from two receivers is one aircraft heard by both', async ({
   app,
   page
 }) => {
-  await openWithReceivers({ app, page }, [KLM], [KLM])
+  await openWithReceivers(app, [[KLM], [KLM]])
 
-  await page.getByRole('tab', { name: 'Traffic' }).click()
-  await page.getByRole('button', { name: /KLM1234/ }).click()
+  await openTab(page, 'Traffic')
+  await pressButton(page, /KLM1234/)
 
   await expect(page.getByText('1 aircraft · 1 on map')).toBeVisible()
   await expect(page.getByRole('region', { name: 'Aircraft details' })).toContainText(
@@ -33,7 +28,10 @@ test('Acceptance check 6: the map shows only the aircraft of the filtered receiv
   app,
   page
 }) => {
-  await openWithReceivers({ app, page }, [KLM, UNITED], [UNITED, SOUTHWEST])
+  await openWithReceivers(app, [
+    [KLM, UNITED],
+    [UNITED, SOUTHWEST]
+  ])
   await expect(page.getByLabel('3 aircraft')).toBeVisible()
 
   await page.getByRole('button', { name: 'Receiver filter' }).click()
@@ -48,14 +46,14 @@ test('Acceptance check 9: squawk 7700 is highlighted and gives an emergency sigh
   app,
   page
 }) => {
-  await openWithReceivers({ app, page }, [{ ...SOUTHWEST, squawk: '7700' }])
+  await openWithReceivers(app, [[{ ...SOUTHWEST, squawk: '7700' }]])
 
   await expect
     .poll(() => listMapAircraft(page))
     .toMatchObject([{ isEmergency: true, squawk: '7700' }])
-  await page.getByRole('tab', { name: 'Traffic' }).click()
+  await openTab(page, 'Traffic')
   await expect(page.getByRole('button', { name: /SWA2432 7700/ })).toBeVisible()
-  await page.getByRole('tab', { name: 'Sightings' }).click()
+  await openTab(page, 'Sightings')
   await expect(
     page.getByRole('button', { name: /Emergency.*SWA2432|SWA2432.*Emergency/ })
   ).toBeVisible()
@@ -65,16 +63,16 @@ test('Acceptance check 10: a stopped receiver is offline and unreachable, and re
   app,
   page
 }) => {
-  const [roof] = await openWithReceivers({ app, page }, THREE_AIRCRAFT)
+  const [roof] = await openWithReceivers(app, [THREE_AIRCRAFT])
   await expect(page.getByLabel('3 aircraft')).toBeVisible()
 
   roof.setBehavior({ isStopped: true })
   await app.advanceClock(30 * SECOND_MS)
 
   await expect(page.getByText('Receiver unreachable')).toBeVisible()
-  await page.getByRole('button', { name: 'Receivers', exact: true }).click()
+  await pressButton(page, 'Receivers')
   await expect(page.getByRole('group', { name: 'Rooftop' })).toContainText('Offline')
   await page.getByRole('button', { name: 'Back' }).click()
-  await page.getByRole('tab', { name: 'Reports' }).click()
+  await openTab(page, 'Reports')
   await expect(page.getByText('Busiest hour')).toBeVisible()
 })

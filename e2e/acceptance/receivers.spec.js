@@ -1,9 +1,10 @@
 import { THREE_AIRCRAFT } from '../../dev/mockReceiver/threeAircraft'
 import { expect, test } from '../support/fixtures'
+import { acceptDisclaimer } from '../support/pageActions'
 
 async function startFirstRun({ app, page, buttonName }) {
   await app.open()
-  await page.getByRole('checkbox', { name: 'I understand' }).click()
+  await acceptDisclaimer(page)
   await page.getByRole('button', { name: buttonName }).click()
 }
 

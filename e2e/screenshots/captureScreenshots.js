@@ -42,7 +42,11 @@ function parseOptions() {
   }
 }
 
-/** Each export of a scenario file is a scenario with the name `FILE/EXPORT`. */
+/** The export `captureThreeYears` of reports.js is the scenario `reports/threeYears`. */
+function getScenarioName(group, exportName) {
+  return `${group}/${exportName.replace(/^capture(.)/, (match, initial) => initial.toLowerCase())}`
+}
+
 function loadScenarios(prefixes) {
   const scenarios = readdirSync(SCENARIO_DIRECTORY)
     .map((fileName) => path.parse(fileName).name)
@@ -50,7 +54,7 @@ function loadScenarios(prefixes) {
     .flatMap((group) =>
       Object.entries(require(path.join(SCENARIO_DIRECTORY, group))).map(([exportName, run]) => ({
         group,
-        name: `${group}/${exportName}`,
+        name: getScenarioName(group, exportName),
         run
       }))
     )

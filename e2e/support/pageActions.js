@@ -5,6 +5,14 @@ export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click()
 }
 
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click()
+}
+
+export function acceptDisclaimer(page) {
+  return page.getByRole('checkbox', { name: 'I understand' }).click()
+}
+
 /** Presses a button that shares a file, and resolves to the bytes of that file. */
 export async function downloadFile(page, buttonName) {
   const downloadPromise = page.waitForEvent('download')

@@ -19,7 +19,7 @@ function buildRules(nowMs) {
   ]
 }
 
-export async function empty({ app, page, capture }) {
+export async function captureEmpty({ app, page, capture }) {
   await app.open({
     state: buildState({ home: null }),
     device: { notificationPromptAnswer: 'denied' }
@@ -32,7 +32,7 @@ export async function empty({ app, page, capture }) {
   await capture('recent-empty')
 }
 
-export async function rules({ app, page, capture }) {
+export async function captureRules({ app, page, capture }) {
   const state = buildState({ rules: buildRules(app.clock.getNowMs()) })
   await app.open({ state, device: { notificationPermission: 'granted' } })
   await pressButton(page, 'Alerts')
@@ -41,7 +41,7 @@ export async function rules({ app, page, capture }) {
   await capture('edit-low-pass')
 }
 
-export async function editor({ app, page, capture }) {
+export async function captureEditor({ app, page, capture }) {
   const receiver = await app.startReceiver({ aircraft: THREE_AIRCRAFT })
   await app.open({ state: buildState({ receivers: [receiver], units: 'metric', home: null }) })
   await pressButton(page, 'Alerts')
@@ -55,7 +55,7 @@ export async function editor({ app, page, capture }) {
   await capture('edit-without-home')
 }
 
-export async function recent({ app, page, capture }) {
+export async function captureRecent({ app, page, capture }) {
   const at = app.clock.getNowMs() - 30 * MINUTE_MS
   const alerts = [
     buildAlert({

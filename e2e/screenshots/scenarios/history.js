@@ -2,6 +2,7 @@ import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { writeHistory } from '../../../dev/testing/historyFixtures'
 import { buildState } from '../../../dev/testing/storedState'
 import { MINUTE_MS, SECOND_MS } from '../../../src/tools/time'
+import { openTab, pressButton } from '../../support/pageActions'
 
 const LONG_FLIGHT = {
   callsign: 'CSN3271X',
@@ -53,8 +54,7 @@ const FLIGHTS = [
   }))
 ]
 
-const openTab = (page, name) => page.getByRole('tab', { name }).click()
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click()
+const pressFirstButton = (page, name) => page.getByRole('button', { name }).first().click()
 
 function waitForMap(page, name) {
   return page
@@ -65,7 +65,7 @@ function waitForMap(page, name) {
     .waitFor()
 }
 
-export async function demo({ app, page, capture }) {
+export async function captureDemo({ app, page, capture }) {
   await app.open({ state: buildState({ demo: true, home: null }) })
   await app.advanceClock(MINUTE_MS, 10 * SECOND_MS)
   await openTab(page, 'Sightings')
@@ -89,7 +89,7 @@ export async function demo({ app, page, capture }) {
   await capture('demo-playback')
 }
 
-export async function metric({ app, page, capture }) {
+export async function captureMetric({ app, page, capture }) {
   const roof = await app.startReceiver({
     aircraft: [],
     name: 'Loft antenna behind the chimney, 1090'
@@ -100,33 +100,33 @@ export async function metric({ app, page, capture }) {
   })
   await openTab(page, 'Sightings')
   await capture('sightings')
-  await pressButton(page, 'new airframes')
+  await pressFirstButton(page, 'new airframes')
   await page.getByRole('button', { name: /^N541SY/ }).scrollIntoViewIfNeeded()
   await capture('sightings-expanded')
   await openTab(page, 'Logbook')
   await capture('logbook')
-  await pressButton(page, 'Dates:')
+  await pressFirstButton(page, 'Dates:')
   await capture('dates')
-  await pressButton(page, 'Last 7 days')
-  await pressButton(page, /^N520RR, /)
+  await pressFirstButton(page, 'Last 7 days')
+  await pressFirstButton(page, /^N520RR, /)
   await capture('flight-no-position')
-  await pressButton(page, 'Delete flight')
+  await pressFirstButton(page, 'Delete flight')
   await capture('delete')
-  await pressButton(page, 'Cancel')
-  await page.getByRole('button', { name: 'Back', exact: true }).click()
+  await pressFirstButton(page, 'Cancel')
+  await pressButton(page, 'Back')
   await page.getByRole('searchbox').fill('china s')
   await capture('search-operator')
-  await pressButton(page, /^CSN3271X, /)
+  await pressFirstButton(page, /^CSN3271X, /)
   await capture('flight')
   await page.getByRole('button', { name: 'Show all in the logbook' }).scrollIntoViewIfNeeded()
   await capture('flight-scrolled')
-  await pressButton(page, 'Play back CSN3271X')
+  await pressFirstButton(page, 'Play back CSN3271X')
   await capture('playback')
-  await pressButton(page, 'One hour earlier')
+  await pressFirstButton(page, 'One hour earlier')
   await capture('playback-gap')
 }
 
-export async function empty({ app, page, capture }) {
+export async function captureEmpty({ app, page, capture }) {
   await app.open({ state: buildState({ home: null }) })
   await openTab(page, 'Sightings')
   await capture('empty-sightings')
@@ -138,14 +138,14 @@ export async function empty({ app, page, capture }) {
   await capture('no-matches')
 }
 
-export async function corruptLogbook({ app, page, capture }) {
+export async function captureCorruptLogbook({ app, page, capture }) {
   await app.open({ state: buildState(), files: { 'logbook.sqlite': Buffer.alloc(8192, 'x') } })
-  await pressButton(page, 'Not now')
+  await pressFirstButton(page, 'Not now')
   await openTab(page, 'Logbook')
   await capture('corrupt-logbook')
 }
 
-export async function liveUpdates({ app, page, capture }) {
+export async function captureLiveUpdates({ app, page, capture }) {
   const roof = await app.startReceiver({ aircraft: [] })
   const flights = Array.from({ length: 40 }, (_, index) => ({
     ...FLIGHTS[3],
@@ -164,16 +164,16 @@ export async function liveUpdates({ app, page, capture }) {
   roof.setBehavior({ aircraft: THREE_AIRCRAFT })
   await app.advanceClock(15 * SECOND_MS, 5 * SECOND_MS)
   await capture('new-flights')
-  await pressButton(page, 'New flights')
-  await pressButton(page, /^KLM1234,/)
+  await pressFirstButton(page, 'New flights')
+  await pressFirstButton(page, /^KLM1234,/)
   await capture('flight-open')
-  await pressButton(page, 'Play back KLM1234')
+  await pressFirstButton(page, 'Play back KLM1234')
   await page.getByRole('radio', { name: '60 times speed' }).click()
   await capture('playback-end')
-  await pressButton(page, 'Open the flight of KLM1234')
-  await pressButton(page, 'Delete flight')
-  await page.getByRole('button', { name: 'Delete', exact: true }).click()
+  await pressFirstButton(page, 'Open the flight of KLM1234')
+  await pressFirstButton(page, 'Delete flight')
+  await pressButton(page, 'Delete')
   await page.getByText('Not live').waitFor()
-  await page.getByRole('button', { name: 'Back', exact: true }).click()
+  await pressButton(page, 'Back')
   await capture('flight-missing')
 }

@@ -1,11 +1,11 @@
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { buildState } from '../../../dev/testing/storedState'
 import { MINUTE_MS, SECOND_MS } from '../../../src/tools/time'
+import { openTab, pressButton } from '../../support/pageActions'
 
 const LONG_NAME = 'Loft antenna behind the chimney 1090 MHz'
 
-const openTab = (page, name) => page.getByRole('tab', { name }).click()
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click()
+const pressLastButton = (page, name) => page.getByRole('button', { name }).last().click()
 
 async function openWithTraffic(app, { garageName = 'Garage', ...settings } = {}) {
   const roof = await app.startReceiver({ hasEmergency: true })
@@ -18,7 +18,7 @@ async function openWithTraffic(app, { garageName = 'Garage', ...settings } = {})
 async function captureSheet({ page, capture }, prefix) {
   await page.getByRole('button', { name: /7700/ }).last().click()
   await capture(`${prefix}-over-list`)
-  await pressButton(page, 'Show on map')
+  await pressLastButton(page, 'Show on map')
   await capture(`${prefix}-half`)
   const handle = page.getByRole('button', { name: 'Show more or fewer details' })
   if (!(await handle.isVisible())) return
@@ -26,39 +26,39 @@ async function captureSheet({ page, capture }, prefix) {
   await capture(`${prefix}-full`)
 }
 
-export async function traffic({ app, page, capture }) {
+export async function captureTraffic({ app, page, capture }) {
   await openWithTraffic(app)
   await capture('map')
-  await pressButton(page, 'What was that?')
+  await pressLastButton(page, 'What was that?')
   await capture('what-was-that')
-  await page.getByRole('button', { name: 'Close', exact: true }).click()
+  await pressButton(page, 'Close')
   await openTab(page, 'Traffic')
   await capture('list')
   await captureSheet({ page, capture }, 'sheet')
 }
 
-export async function metric({ app, page, capture }) {
+export async function captureMetric({ app, page, capture }) {
   const { garage } = await openWithTraffic(app, { units: 'metric', garageName: LONG_NAME })
   garage.setBehavior({ isStopped: true })
   await app.advanceClock(10 * SECOND_MS)
   await capture('metric-map-one-offline')
-  await pressButton(page, 'Receiver filter')
+  await pressLastButton(page, 'Receiver filter')
   await capture('filter')
-  await pressButton(page, 'Cancel')
+  await pressLastButton(page, 'Cancel')
   await openTab(page, 'Traffic')
   await capture('metric-list')
   await captureSheet({ page, capture }, 'metric-sheet')
 }
 
-export async function demo({ app, page, capture }) {
+export async function captureDemo({ app, page, capture }) {
   await app.open({ state: buildState({ demo: true, home: null }) })
   await app.advanceClock(90 * SECOND_MS)
   await capture('demo-map')
-  await pressButton(page, 'Full-screen display')
+  await pressLastButton(page, 'Full-screen display')
   await capture('demo-full-screen')
 }
 
-export async function unreachable({ app, page, capture }) {
+export async function captureUnreachable({ app, page, capture }) {
   const { roof, garage } = await openWithTraffic(app)
   roof.setBehavior({ isStopped: true })
   garage.setBehavior({ isStopped: true })
@@ -70,14 +70,14 @@ export async function unreachable({ app, page, capture }) {
   await capture('unreachable-list')
 }
 
-export async function noReceiver({ app, page, capture }) {
+export async function captureNoReceiver({ app, page, capture }) {
   await app.open({ state: buildState({ home: null }) })
   await capture('no-receiver')
   await openTab(page, 'Traffic')
   await capture('no-receiver-list')
 }
 
-export async function withoutPositions({ app, capture }) {
+export async function captureWithoutPositions({ app, capture }) {
   const roof = await app.startReceiver({ aircraft: [], delayMs: 3 * SECOND_MS })
   await app.open({ state: buildState({ receivers: [roof] }) })
   await capture('connecting')
@@ -92,7 +92,7 @@ export async function withoutPositions({ app, capture }) {
   await capture('stale')
 }
 
-export async function withoutHome({ app, page, capture }) {
+export async function captureWithoutHome({ app, page, capture }) {
   const roof = await app.startReceiver({ aircraft: THREE_AIRCRAFT, hasEmergency: true })
   await app.open({ state: buildState({ receivers: [roof], home: null }) })
   await app.advanceClock(2 * SECOND_MS)
@@ -101,7 +101,7 @@ export async function withoutHome({ app, page, capture }) {
   await captureSheet({ page, capture }, 'no-home-sheet')
 }
 
-export async function storageProblems({ app, page, capture }) {
+export async function captureStorageProblems({ app, page, capture }) {
   const roof = await app.startReceiver()
   await app.open({
     state: buildState({ receivers: [roof] }),
@@ -109,7 +109,7 @@ export async function storageProblems({ app, page, capture }) {
   })
   await page.getByRole('dialog').waitFor()
   await capture('corrupt-logbook')
-  await pressButton(page, 'Start a new logbook')
+  await pressLastButton(page, 'Start a new logbook')
   await page.getByText('The old logbook is kept').waitFor()
   await app.setDevice({ isDiskFull: true })
   await app.advanceClock(10 * SECOND_MS)

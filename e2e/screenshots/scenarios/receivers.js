@@ -1,17 +1,15 @@
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { buildState } from '../../../dev/testing/storedState'
 import { SECOND_MS } from '../../../src/tools/time'
+import { pressButton } from '../../support/pageActions'
 
 const LONG_NAME = 'Grandfather’s loft antenna, north gable'
 const LONG_HOST = 'adsb-feeder-north-gable.home.example.lan'
 
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true }).click()
-
 async function openReceivers({ app, page }, stateOptions, device) {
   await app.open({ state: buildState(stateOptions), device })
   await pressButton(page, 'Settings')
-  await page.getByRole('button', { name: /^Receivers/ }).click()
+  await pressButton(page, /^Receivers/)
 }
 
 async function testAddress(page, address, expectedText) {
@@ -21,7 +19,7 @@ async function testAddress(page, address, expectedText) {
   await page.getByText(expectedText).waitFor()
 }
 
-export async function statuses({ app, page, capture }) {
+export async function captureStatuses({ app, page, capture }) {
   const roof = await app.startReceiver({ host: 'piaware.local', port: 8080 })
   const garage = await app.startReceiver({ host: 'garage.local', port: 8080 })
   const attic = await app.startReceiver({ name: 'Attic Pi', host: 'attic.local', port: 8080 })
@@ -40,7 +38,7 @@ export async function statuses({ app, page, capture }) {
   await capture('delete')
 }
 
-export async function unreachable({ app, page, capture }) {
+export async function captureUnreachable({ app, page, capture }) {
   const loft = await app.startReceiver({ name: LONG_NAME, host: LONG_HOST, port: 8080 })
   await openReceivers({ app, page }, { receivers: [loft] }, { isLocalNetworkAllowed: false })
   await app.advanceClock(4 * SECOND_MS)
@@ -49,7 +47,7 @@ export async function unreachable({ app, page, capture }) {
   await capture('no-wifi')
 }
 
-export async function homeOffer({ app, page, capture }) {
+export async function captureHomeOffer({ app, page, capture }) {
   const roof = await app.startReceiver()
   const garage = await app.startReceiver({ delayMs: 60 * SECOND_MS })
   await openReceivers({ app, page }, { receivers: [roof, garage], home: null })
@@ -57,12 +55,12 @@ export async function homeOffer({ app, page, capture }) {
   await capture('home-offer')
 }
 
-export async function demo({ app, page, capture }) {
+export async function captureDemo({ app, page, capture }) {
   await openReceivers({ app, page }, { receivers: [await app.startReceiver()], demo: true })
   await capture('demo')
 }
 
-export async function editor({ app, page, capture }) {
+export async function captureEditor({ app, page, capture }) {
   await app.startReceiver({ host: 'shed.local', port: 8080, aircraft: THREE_AIRCRAFT })
   await openReceivers({ app, page })
   await capture('empty')
@@ -86,7 +84,7 @@ export async function editor({ app, page, capture }) {
   await capture('discard')
 }
 
-export async function discovery({ app, page, capture }) {
+export async function captureDiscovery({ app, page, capture }) {
   const roof = await app.startReceiver({ host: '127.0.0.12', port: 8080 })
   const shed = await app.startReceiver({ host: '127.0.0.27', port: 8080, aircraft: THREE_AIRCRAFT })
   await openReceivers({ app, page }, { receivers: [roof] })

@@ -7,7 +7,7 @@ import {
 import { buildState } from '../../../dev/testing/storedState'
 import { RECEIVER_DEFAULTS } from '../../../src/receivers'
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../src/tools/time'
-import { pressButton } from '../../support/pageActions'
+import { openTab, pressButton } from '../../support/pageActions'
 
 const RECEIVERS = ['Rooftop antenna on the north-east chimney', 'Garage', 'Attic', 'Shed'].map(
   (name, index) => ({
@@ -26,7 +26,7 @@ const WEEK_TYPE_CODES = 'B738 E75L A321 B38M C172 A320 B739 B789 A359 R44'.split
 
 async function openReports({ app, page }, { writeLogbook, ...settings } = {}) {
   await app.open({ state: buildState(settings), writeLogbook })
-  await page.getByRole('tab', { name: 'Reports' }).click()
+  await openTab(page, 'Reports')
 }
 
 function selectRange(page, name) {
@@ -94,7 +94,7 @@ async function writeThreeYears(logbook, nowMs) {
   })
 }
 
-export async function week({ app, page, capture }) {
+export async function captureWeek({ app, page, capture }) {
   const writeLogbook = (logbook) => writeWeek(logbook, app.clock.getNowMs())
   await openReports({ app, page }, { receivers: [RECEIVERS[1]], writeLogbook })
   await page.getByText('Busiest hour').waitFor()
@@ -108,7 +108,7 @@ export async function week({ app, page, capture }) {
   await capture('tapped-bar')
 }
 
-export async function demo({ app, page, capture }) {
+export async function captureDemo({ app, page, capture }) {
   await openReports({ app, page }, { demo: true })
   await page.getByText(/^Logged \d{2,} h/).waitFor()
   await page.waitForTimeout(6 * SECOND_MS)
@@ -117,13 +117,13 @@ export async function demo({ app, page, capture }) {
   await capture('coverage')
   await page.getByRole('switch', { name: /^Show outline/ }).click()
   await pressButton(page, 'Back')
-  await page.getByRole('tab', { name: 'Map' }).click()
+  await openTab(page, 'Map')
   await page.locator('iframe').hover()
   await page.mouse.wheel(0, 600)
   await capture('coverage-on-map')
 }
 
-export async function threeYears({ app, page, capture }) {
+export async function captureThreeYears({ app, page, capture }) {
   const writeLogbook = (logbook) => writeThreeYears(logbook, app.clock.getNowMs())
   await openReports({ app, page }, { receivers: RECEIVERS, units: 'metric', writeLogbook })
   await selectRange(page, 'Last 24 hours')
@@ -140,12 +140,12 @@ export async function threeYears({ app, page, capture }) {
   await capture('coverage-empty-range')
 }
 
-export async function empty({ app, page, capture }) {
+export async function captureEmpty({ app, page, capture }) {
   await openReports({ app, page })
   await capture('empty')
 }
 
-export async function noPositions({ app, page, capture }) {
+export async function captureNoPositions({ app, page, capture }) {
   const firstSeenAt = app.clock.getNowMs() - HOUR_MS
   const writeLogbook = (logbook) => writeFlights(logbook, [{ firstSeenAt }])
   await openReports({ app, page }, { writeLogbook })
@@ -154,7 +154,7 @@ export async function noPositions({ app, page, capture }) {
   await capture('coverage-empty')
 }
 
-export async function noHome({ app, page, capture }) {
+export async function captureNoHome({ app, page, capture }) {
   const firstSeenAt = app.clock.getNowMs() - HOUR_MS
   const writeLogbook = (logbook) => writeFlights(logbook, [{ firstSeenAt, maxAltFt: 37000 }])
   await openReports({ app, page }, { home: null, writeLogbook })
@@ -163,7 +163,7 @@ export async function noHome({ app, page, capture }) {
   await capture('coverage-no-home')
 }
 
-export async function queryError({ app, page, capture }) {
+export async function captureQueryError({ app, page, capture }) {
   await openReports({ app, page })
   await page.getByText('Nothing to report yet').waitFor()
   await app.queryDatabase('logbook.sqlite', 'DROP TABLE dayRecord')

@@ -15,7 +15,7 @@ async function openSettings({ app, page }, { device, ...settings } = {}) {
   await pressButton(page, 'Settings')
 }
 
-export async function demo({ app, page, capture }) {
+export async function captureDemo({ app, page, capture }) {
   await openSettings({ app, page }, { demo: true, device: { notificationPermission: 'denied' } })
   await capture('demo')
   await pressButton(page, /^Backup and restore/)
@@ -27,7 +27,7 @@ export async function demo({ app, page, capture }) {
   await capture('leave-demo')
 }
 
-export async function dialogs({ app, page, capture }) {
+export async function captureDialogs({ app, page, capture }) {
   await openSettings({ app, page }, { units: 'metric', home: null })
   await capture('metric')
   await pressButton(page, /^Low pass/)
@@ -47,7 +47,7 @@ export async function dialogs({ app, page, capture }) {
   await capture('about')
 }
 
-export async function backup({ app, page, capture }) {
+export async function captureBackup({ app, page, capture }) {
   await openSettings({ app, page })
   await pressButton(page, /^Backup and restore/)
   await capture('backup')

@@ -1,8 +1,8 @@
 import { THREE_AIRCRAFT } from '../../../dev/mockReceiver/threeAircraft'
 import { buildState } from '../../../dev/testing/storedState'
-import { pressButton } from '../../support/pageActions'
+import { acceptDisclaimer, pressButton } from '../../support/pageActions'
 
-export async function firstRun({ app, page, capture }) {
+export async function captureFirstRun({ app, page, capture }) {
   await app.open()
   await capture('first-run')
   await pressButton(page, 'Locate me')
@@ -10,9 +10,9 @@ export async function firstRun({ app, page, capture }) {
   await capture('disclaimer-required')
 }
 
-export async function locationDenied({ app, page, capture }) {
+export async function captureLocationDenied({ app, page, capture }) {
   await app.open({ device: { locationPermission: 'denied' } })
-  await page.getByRole('checkbox', { name: 'I understand' }).click()
+  await acceptDisclaimer(page)
   await pressButton(page, 'Locate me')
   await capture('location-denied')
   await pressButton(page, 'Drop pin')
@@ -22,7 +22,7 @@ export async function locationDenied({ app, page, capture }) {
   await capture('pin-denied')
 }
 
-export async function pinOnTraffic({ app, page, capture }) {
+export async function capturePinOnTraffic({ app, page, capture }) {
   const receiver = await app.startReceiver({ aircraft: THREE_AIRCRAFT })
   await app.open({ state: buildState({ receivers: [receiver], home: null, units: 'metric' }) })
   await app.advanceClock(1000)
