@@ -51,7 +51,7 @@ describe('sampleTrack', () => {
 })
 
 describe('playback traffic', () => {
-  const buildFlights = (track) => [{ id: 1, hex: 'abc123', track }]
+  const buildFlights = (track) => [{ id: 1, hex: 'abc123', sightings: [], track }]
 
   it.each([
     [15_000, ['active']],
