@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { COLORS } from '../styles/tokens'
 
 /** The root of a screen: clears the top and side insets. Its content handles the bottom inset. */
-export function Screen({ style, children }) {
+export function Screen({ children }) {
   const insets = useSafeAreaInsets()
   const padding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }
-  return <View style={[styles.screen, padding, style]}>{children}</View>
+  return <View style={[styles.screen, padding]}>{children}</View>
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '../../tools/time'
 import { getFirstFlightId } from '../storage/flightIds'
 import { parseFlightRow } from '../storage/flightRows'
-import { listPollingPeriods } from '../storage/pollingPeriods'
 import { loadSightings } from '../storage/sightings'
 import { loadTracks } from '../storage/tracks'
 
@@ -11,8 +10,8 @@ const LONG_FLIGHT_MS = 2 * HOUR_MS
 /**
  * The traffic of a time window.
  *
- * @returns {Promise<{ flights: object[], pollingPeriods: { startAt, endAt }[] }>} The Flights that
- *   overlap the window, oldest first, each with its `sightings` and its whole `track`.
+ * @returns {Promise<{ flights: object[] }>} The Flights that overlap the window, oldest first, each
+ *   with its `sightings` and its whole `track`.
  */
 export async function getPlaybackWindow(connection, { fromMs, toMs }) {
   const rows = await connection.query(
@@ -32,7 +31,6 @@ export async function getPlaybackWindow(connection, { fromMs, toMs }) {
       ...parseFlightRow(row),
       sightings: sightings.get(row.id) ?? [],
       track: tracks.get(row.id) ?? []
-    })),
-    pollingPeriods: await listPollingPeriods(connection, { fromMs, toMs })
+    }))
   }
 }

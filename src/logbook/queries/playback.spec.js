@@ -39,7 +39,7 @@ test('polling periods are merged and clipped to the window', async () => {
       { startAt: 7000, endAt: 12_000 }
     ]
   })
-  const { pollingPeriods } = await context.logbook.getPlaybackWindow({ fromMs: 1000, toMs: 9000 })
+  const pollingPeriods = await context.logbook.listPollingPeriods({ fromMs: 1000, toMs: 9000 })
   expect(pollingPeriods).toEqual([
     { startAt: 1000, endAt: 4000 },
     { startAt: 7000, endAt: 9000 }

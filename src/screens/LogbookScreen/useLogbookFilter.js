@@ -42,8 +42,7 @@ export function useLogbookFilter() {
   useEffect(() => {
     if (!requestedFilter) return
     clearFilter()
-    // A report of all time starts at 0.
-    updateFilter({ ...requestedFilter, fromMs: requestedFilter.fromMs || null })
+    updateFilter(requestedFilter)
     navigation.setParams({ filter: null })
   }, [requestedFilter, clearFilter, updateFilter, navigation])
 

@@ -56,7 +56,7 @@ export function MapControls({ insets, isWide, isCompact, isCovered, onRecenter }
   const home = useSelector(selectHome)
   const condition = useVisibleSelector(selectTrafficCondition)
   const isStrip = isCompact && isWide
-  const HomeCard = home ? NextOverheadCard : SetHomeButton
+  const BottomCard = home ? NextOverheadCard : SetHomeButton
 
   return (
     <View style={[styles.area, insets]}>
@@ -78,14 +78,14 @@ export function MapControls({ insets, isWide, isCompact, isCovered, onRecenter }
                 />
               )}
               {!condition && isWide && (
-                <HomeCard
+                <BottomCard
                   style={[styles.card, isCompact ? commonStyles.fill : styles.stackedCard]}
                 />
               )}
             </View>
             <MapButtons isRow={isCompact && condition !== null} onRecenter={onRecenter} />
           </View>
-          {!condition && !isWide && !isCompact && <HomeCard />}
+          {!condition && !isWide && !isCompact && <BottomCard />}
         </View>
       )}
     </View>
