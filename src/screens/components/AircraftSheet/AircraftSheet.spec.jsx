@@ -78,6 +78,19 @@ describe('aircraft sheet', () => {
     expect(getSheet()).toHaveTextContent(/KLM1234F70Stale/)
   })
 
+  it('drops the selection of an aircraft that was removed while another tab was open', async () => {
+    const app = await openSheet()
+    await pressByRole(app, 'tab', 'Reports')
+    app.receivers[0].setBehavior({ aircraft: [] })
+    await app.advanceClock(4 * MINUTE_MS)
+
+    await pressByRole(app, 'tab', 'Map')
+    app.receivers[0].setBehavior({ aircraft: [KLM] })
+    await app.advanceClock(2 * SECOND_MS)
+
+    expect(screen.queryByLabelText('Aircraft details')).toBeNull()
+  })
+
   it('shows that the airframe is watched', async () => {
     const app = await openSheet()
 

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -32,6 +32,12 @@ function SelectedAircraft({ isOnMapTab, areaHeight, onCoverChange }) {
     setLastAircraft(null)
   }, [clearSelection])
   useBackHandler(isOpen, clearSelection)
+
+  // The aircraft can be removed while another tab is open, which leaves nothing to show.
+  const isLive = useSelector((state) => selectSelectedAircraft(state) !== null)
+  useEffect(() => {
+    if (isOpen && !isLive && !lastAircraft) clearSelection()
+  }, [isOpen, isLive, lastAircraft, clearSelection])
 
   if (!lastAircraft) return null
   const isRemoved = isOpen && !liveAircraft
