@@ -3,7 +3,7 @@ import { getFirstFlightId } from '../storage/flightIds'
 import { buildMetadataStatements, getMetadata } from '../storage/metadata'
 import { buildFlightDeletions } from './deletion'
 
-const RETENTION_BATCH_SIZE = 100
+const RETENTION_BATCH_SIZE = 50
 const MAX_RUN_INTERVAL_MS = 30 * DAY_MS
 const CLOCK_JUMP_DELAY_MS = 7 * DAY_MS
 
