@@ -1,59 +1,42 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { shallowEqual, useDispatch } from 'react-redux'
+import { useStore } from 'react-redux'
 
 import { getAircraftName } from '../../../i18n'
 import { selectNextOverhead, setSelectedHex } from '../../../store/traffic'
 import { commonStyles } from '../../../styles/commonStyles'
 import { COLORS, SIZES } from '../../../styles/tokens'
-import { SECOND_MS } from '../../../tools/time'
-import { AppText, Badge, Touchable, useVisibleSelector } from '../../../ui'
+import { AppText, Badge, Touchable, useNowMs } from '../../../ui'
 import { ApproachCountdown } from '../../components/Approach/ApproachCountdown'
 import { describeLookDirection } from '../../components/Approach/describeLookDirection'
 import { SkyDial } from '../../components/Approach/SkyDial'
 
-const ALTITUDE_STEP_FT = 100
-
-/** The card's values at the precision that it shows, so that most polls do not render it. */
-function selectCardValues(state) {
-  const aircraft = selectNextOverhead(state)
-  if (!aircraft) return null
-  const { at, bearingDeg, elevationDeg, altFt } = aircraft.approach
-  return {
-    hex: aircraft.hex,
-    name: getAircraftName(aircraft),
-    typeCode: aircraft.typeCode,
-    at: Math.round(at / SECOND_MS) * SECOND_MS,
-    bearingDeg: Math.round(bearingDeg),
-    elevationDeg: elevationDeg && Math.round(elevationDeg),
-    altFt: altFt && Math.floor(altFt / ALTITUDE_STEP_FT) * ALTITUDE_STEP_FT
-  }
-}
-
+/** Reads the store at each tick of its countdown, so that polls do not render it a second time. */
 export function NextOverheadCard({ style }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
-  const values = useVisibleSelector(selectCardValues, shallowEqual)
-  if (!values) return null
+  const store = useStore()
+  const nowMs = useNowMs()
+  const aircraft = selectNextOverhead(store.getState())
+  if (!aircraft) return null
 
-  const { hex, name, typeCode, ...approach } = values
+  const { hex, typeCode, approach } = aircraft
   return (
     <Touchable
-      onPress={() => dispatch(setSelectedHex(hex))}
+      onPress={() => store.dispatch(setSelectedHex(hex))}
       style={[commonStyles.floating, styles.card, style]}
     >
       <SkyDial approach={approach} size={48} />
       <View style={commonStyles.fill}>
         <AppText variant="overline">{t('live.approach.next')}</AppText>
         <View style={commonStyles.wrappingRow}>
-          <AppText variant="callsign">{name}</AppText>
+          <AppText variant="callsign">{getAircraftName(aircraft)}</AppText>
           {typeCode && <Badge label={typeCode} />}
         </View>
         <AppText variant="caption" color={COLORS.textSecondary}>
           {describeLookDirection(approach, t)}
         </AppText>
       </View>
-      <ApproachCountdown at={approach.at} />
+      <ApproachCountdown remainingMs={approach.at - nowMs} />
     </Touchable>
   )
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useFormatters } from '../../../i18n'
 import { commonStyles } from '../../../styles/commonStyles'
-import { AppText, Card, DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../ui'
+import { AppText, Card, DENSE_MAX_FONT_SCALE, MaxFontScaleContext, useNowMs } from '../../../ui'
 import { ApproachCountdown } from '../Approach/ApproachCountdown'
 import { describeLookDirection } from '../Approach/describeLookDirection'
 import { SkyDial } from '../Approach/SkyDial'
@@ -11,6 +11,7 @@ import { SkyDial } from '../Approach/SkyDial'
 export function ApproachCard({ approach }) {
   const { t } = useTranslation()
   const { formatWithUnit } = useFormatters()
+  const nowMs = useNowMs()
   const { altFt } = approach
   const distanceKey =
     altFt === null ? 'live.approach.distance' : 'live.approach.distanceAndAltitude'
@@ -28,7 +29,7 @@ export function ApproachCard({ approach }) {
             })}
           </AppText>
         </View>
-        <ApproachCountdown at={approach.at} />
+        <ApproachCountdown remainingMs={approach.at - nowMs} />
       </MaxFontScaleContext>
     </Card>
   )

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { SECOND_MS } from '../../../tools/time'
-import { AppText, useNowMs } from '../../../ui'
+import { AppText } from '../../../ui'
 
-export function ApproachCountdown({ at }) {
+export function ApproachCountdown({ remainingMs }) {
   const { t } = useTranslation()
-  const remainingSec = Math.max(0, Math.round((at - useNowMs()) / SECOND_MS))
+  const remainingSec = Math.max(0, Math.round(remainingMs / SECOND_MS))
   const seconds = String(remainingSec % 60).padStart(2, '0')
   return (
     <View style={styles.countdown}>
