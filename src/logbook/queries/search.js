@@ -20,7 +20,7 @@ import { countFlightsBetween } from './summaries'
  * @property {string} hex Exact.
  */
 
-const MAX_COUNT = 500
+const MAX_COUNT = 1000
 const MAX_TEXT_LENGTH = 200
 
 async function buildMatchExpression(connection, filter) {
@@ -78,7 +78,7 @@ export async function searchFlights(connection, { limit = 50, ...filter } = {}) 
 
 /**
  * Resolves to `{ count, isCapped }`. A filter of only dates and a receiver has an exact count. Any
- * other count stops at 500; `isCapped` then says that there are more matches.
+ * other count stops at 1,000; `isCapped` then says that there are more matches.
  */
 export async function countFlights(connection, filter = {}) {
   if ((await buildMatchExpression(connection, { ...filter, receiverId: null })) === '') {

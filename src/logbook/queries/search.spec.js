@@ -139,7 +139,7 @@ test('a row names its sighting kinds', async () => {
 })
 
 test.each([
-  [{ text: '485f' }, { count: 500, isCapped: true }],
+  [{ text: '485f' }, { count: 1000, isCapped: true }],
   [
     { receiverId: 'rooftop', toMs: NOW_MS },
     { count: 1001, isCapped: false }
