@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, useMemo } from 'react'
-import { View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectSettings, updateSettings } from '../../../store/settings'
 import { selectFilteredAircraft, selectSelectedHex, setSelectedHex } from '../../../store/traffic'
 import { commonStyles } from '../../../styles/commonStyles'
-import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext, useVisibleSelector } from '../../../ui'
+import { AppText, DENSE_MAX_FONT_SCALE, MaxFontScaleContext, useVisibleSelector } from '../../../ui'
 import { sortAircraft } from './sortAircraft'
 import { TrafficHeader } from './TrafficHeader'
 import { TrafficRow } from './TrafficRow'
@@ -17,6 +18,11 @@ const FIXED_SCROLL_POSITION = { disabled: true }
 const DRAW_DISTANCE = 120
 
 const getRowKey = (aircraft) => aircraft.hex
+
+function EmptyTableText() {
+  const { t } = useTranslation()
+  return <AppText style={styles.emptyText}>{t('live.traffic.empty')}</AppText>
+}
 
 /** The sortable table of live aircraft. `showsNames` adds the operator and the name of the type. */
 export function TrafficTable({ showsNames = false }) {
@@ -53,6 +59,7 @@ export function TrafficTable({ showsNames = false }) {
           data={rows}
           keyExtractor={getRowKey}
           renderItem={renderRow}
+          ListEmptyComponent={EmptyTableText}
           drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
@@ -61,3 +68,7 @@ export function TrafficTable({ showsNames = false }) {
     </MaxFontScaleContext>
   )
 }
+
+const styles = StyleSheet.create({
+  emptyText: { padding: 24, textAlign: 'center' }
+})
