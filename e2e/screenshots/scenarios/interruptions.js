@@ -43,8 +43,12 @@ export async function captureExportProgress({ app, page, capture }) {
   await openWithFlights(app)
   await pressButton(page, 'Settings')
   await page.getByText(/^3 flights · /).waitFor()
-  await suspendDatabase(page)
+  await page.evaluate(async () => {
+    const { platform } = await window.previewPromise
+    platform.files.createTextFile = async () => ({ append: () => new Promise(() => {}) })
+  })
   await page.getByRole('button', { name: 'Export as CSV' }).click()
+  await page.getByRole('dialog').waitFor()
   await capture('export-progress')
 }
 
