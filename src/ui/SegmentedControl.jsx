@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   segment: {
     minHeight: 40,
-    paddingHorizontal: 6,
+    paddingHorizontal: 8,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

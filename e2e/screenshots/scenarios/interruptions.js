@@ -45,7 +45,7 @@ export async function captureExportProgress({ app, page, capture }) {
   await page.getByText(/^3 flights · /).waitFor()
   await page.evaluate(async () => {
     const { platform } = await window.previewPromise
-    platform.files.createTextFile = async () => ({ append: () => new Promise(() => {}) })
+    platform.files.createTextFile = () => new Promise(() => {})
   })
   await page.getByRole('button', { name: 'Export as CSV' }).click()
   await page.getByRole('dialog').waitFor()
